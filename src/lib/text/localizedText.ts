@@ -3,8 +3,10 @@ import * as v from 'valibot';
 import { countCodePoints } from './codePoints';
 import type { Language } from './languages';
 
+export type LocalizedText = { en: string } & Partial<Record<Language, string>>;
+
 /** Returns a schema for text with required English and at most `maxLength` code points per language. */
-export function createLocalizedTextSchema(maxLength: number) {
+export function createLocalizedTextSchema(maxLength: number): v.GenericSchema<LocalizedText> {
   const textSchema = v.pipe(
     v.string(),
     v.check((text) => text.trim() !== '', 'Expected non-empty text'),
@@ -21,8 +23,6 @@ export function createLocalizedTextSchema(maxLength: number) {
     'zh-Hans': v.optional(textSchema),
   });
 }
-
-export type LocalizedText = v.InferOutput<ReturnType<typeof createLocalizedTextSchema>>;
 
 /** Returns the text in `language`, falling back to English. */
 export function localizeText(text: LocalizedText, language: Language): string {

@@ -1,0 +1,3 @@
+title: Osmanische Schiffswerft
+url: https://2base.com/de/umgebungs-info/türkei/bodrum/sehenswürdigkeiten/osmanische-schiffswerft/
+retrieved: 2027-01-11

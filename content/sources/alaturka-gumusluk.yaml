@@ -1,0 +1,3 @@
+title: Gümüşlük - beautiful Bay and Rabbit Island
+url: https://www.alaturka.info/en/turkey-country/aegean/mugla/1588-guemuesluek-2
+retrieved: 2027-01-11

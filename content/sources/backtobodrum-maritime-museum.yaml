@@ -1,0 +1,4 @@
+title: Bodrum Encapsulated
+url: http://backtobodrum.blogspot.com/2015/12/bodrum-encapsulated.html
+retrieved: 2027-01-11
+publishedYear: 2015

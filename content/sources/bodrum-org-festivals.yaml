@@ -1,0 +1,3 @@
+title: Festivals and open bazaars in Bodrum
+url: https://www.bodrum.org/listingview.php?listingID=50
+retrieved: 2027-01-11

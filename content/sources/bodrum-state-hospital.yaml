@@ -1,0 +1,3 @@
+title: Bodrum State Hospital
+url: https://bodrumdh.saglik.gov.tr/EN-307306/bodrum-state-hospital.html
+retrieved: 2027-01-11

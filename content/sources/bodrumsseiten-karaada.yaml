@@ -1,0 +1,3 @@
+title: Karaada (Bodrumsseiten)
+url: http://bodrumsseiten.de/en/bodrum-umgebung/karaada/
+retrieved: 2027-01-11

@@ -1,0 +1,3 @@
+title: Ortakent-Yahsi (Bodrumsseiten)
+url: http://bodrumsseiten.de/bodrum-ortschaften/bodrum-ortakent-yahsi/
+retrieved: 2027-01-11

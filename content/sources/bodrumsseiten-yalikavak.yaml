@@ -1,0 +1,3 @@
+title: Yalikavak (Bodrumsseiten)
+url: http://bodrumsseiten.de/bodrum-ortschaften/bodrum-yalikavak/
+retrieved: 2027-01-11

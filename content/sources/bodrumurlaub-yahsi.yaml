@@ -1,0 +1,3 @@
+title: Yalı – Yahşi (Bodrumurlaub)
+url: http://www.bodrumurlaub.com/yali-yahsi.html
+retrieved: 2027-01-11

@@ -1,0 +1,4 @@
+title: Turkey – Türkbükü or Göltürkbükü
+url: https://www.capetownbuzz.com/2019/08/25/turkey-turkbuku-or-golturkbuku/
+retrieved: 2027-01-11
+publishedYear: 2019

@@ -1,0 +1,3 @@
+title: Top Restaurants in Bodrum, Turkey
+url: https://theculturetrip.com/asia/turkey/articles/top-6-restaurants-in-bodrum-turkey
+retrieved: 2027-01-11

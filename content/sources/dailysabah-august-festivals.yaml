@@ -1,0 +1,4 @@
+title: Festivals in August
+url: https://www.dailysabah.com/arts/events/festivals-in-august-experiencing-arts-in-ancient-amphitheaters
+retrieved: 2027-01-11
+publishedYear: 2023

@@ -1,0 +1,3 @@
+title: Bodrum Yalikavak (dieturkei.com)
+url: https://dieturkei.com/de/travel/bodrum-yalikavak.aspx
+retrieved: 2027-01-11

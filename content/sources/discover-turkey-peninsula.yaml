@@ -1,0 +1,3 @@
+title: 'Discover Turkey: Bodrum Peninsula'
+url: http://what-when-how.com/Tutorial/topic-158376s/Discover-Turkey-Experience-the-Best-of-Turkey-364.html
+retrieved: 2027-01-11

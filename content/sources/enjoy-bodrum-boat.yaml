@@ -1,0 +1,3 @@
+title: Sea Transport around Bodrum
+url: https://www.enjoy-bodrum.com/transport-around-bodrum-by-boat.html
+retrieved: 2027-01-11

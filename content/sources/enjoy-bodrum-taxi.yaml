@@ -1,0 +1,3 @@
+title: Bodrum Transfers by Taxi
+url: https://www.enjoy-bodrum.com/bodrum-transfers-by-taxi.html
+retrieved: 2027-01-11

@@ -1,0 +1,3 @@
+title: 'Bodrum Orak Island: gita in barca'
+url: https://www.explorevia.com/it/turchia/bodrum-orak-island-gita-in-barca-con-bagni-pranzo-e-relax_p-385860?ct=b
+retrieved: 2027-01-11

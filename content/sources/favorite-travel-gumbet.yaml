@@ -1,0 +1,3 @@
+title: Über Gümbet Strand
+url: https://favorite-travel.com/de-gumbet-beach-281
+retrieved: 2027-01-11

@@ -1,0 +1,3 @@
+title: The Bodrum Mausoleum Museum (earlier version)
+url: http://www.holidaystobodrum.com/bodrum-mausoleum/
+retrieved: 2027-01-11

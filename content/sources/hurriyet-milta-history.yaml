@@ -1,0 +1,3 @@
+title: "Bodrum Kalesi'ne karşı yaz ve kış yarış: Milta Bodrum"
+url: http://www.hurriyet.com.tr/bodrum-kalesi-ne-karsi-yaz-ve-kis-yaris-milta-bodrum-6806097
+retrieved: 2027-01-11

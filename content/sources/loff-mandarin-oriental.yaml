@@ -1,0 +1,3 @@
+title: Mandarin Oriental desembarca en Bodrum
+url: https://loff.it/viajar/hoteles/mandarin-oriental-desembarca-en-bodrum-153795/amp
+retrieved: 2027-01-11

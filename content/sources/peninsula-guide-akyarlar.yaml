@@ -1,0 +1,3 @@
+title: Travel Guide Akyarlar
+url: http://bodrumpeninsulaguide.com/akyarlar/
+retrieved: 2027-01-11

@@ -1,0 +1,3 @@
+title: Growth of Gümüşlük Market
+url: https://bodrumpeninsulatravelguide.co.uk/growth-gumusluk-market
+retrieved: 2027-01-11

@@ -1,0 +1,3 @@
+title: Visit to a Turkish Bath
+url: https://bodrumpeninsulatravelguide.co.uk/bodrum-turkish-bath
+retrieved: 2027-01-11

@@ -1,0 +1,3 @@
+title: Bitez (Reisen-Experten)
+url: https://www.reisen-experten.de/reiseinformationen/reiseziele/europa-130/turkei/turkische-agais/urlaubsorte-291/bitez/
+retrieved: 2027-01-11

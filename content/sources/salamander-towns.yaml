@@ -1,0 +1,3 @@
+title: Top 5 towns to visit in Bodrum
+url: https://salamandervoyages.com/top-5-towns-to-visit-in-bodrum
+retrieved: 2027-01-11

@@ -1,0 +1,3 @@
+title: Ottoman Tower and Shipyard
+url: http://www.timestopsmugla.com/en/bodrum/history/ottoman-tower-and-shipyard
+retrieved: 2027-01-11

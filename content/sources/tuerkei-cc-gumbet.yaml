@@ -1,0 +1,3 @@
+title: Die türkische Ägäisstadt Gümbet
+url: https://tuerkei.cc/staedte-tuerkische-aegaeis/guembet
+retrieved: 2027-01-11

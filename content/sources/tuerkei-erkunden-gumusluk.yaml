@@ -1,0 +1,3 @@
+title: Gümüslük (Türkei erkunden)
+url: https://tuerkei-erkunden.de/guemuesluek
+retrieved: 2027-01-11

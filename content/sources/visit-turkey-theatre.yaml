@@ -1,0 +1,3 @@
+title: Ancient Theatre in Bodrum
+url: https://visit-turkey.org/travel-directory/ancient-theatre-in-bodrum/
+retrieved: 2027-01-11

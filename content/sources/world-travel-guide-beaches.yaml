@@ -1,0 +1,3 @@
+title: Bodrum beaches Travel Guide
+url: https://www.worldtravelguide.net/guides/europe/turkey/bodrum-beaches/
+retrieved: 2027-01-11

@@ -1,0 +1,45 @@
+// A zone far from Bodrum, so that any use of the device's zone fails a test.
+process.env.TZ = 'America/Los_Angeles';
+
+const TRANSFORMED_PACKAGE_PREFIXES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@tamagui/font-inter',
+  'uuid',
+];
+
+const transformIgnorePatterns = [
+  `/node_modules/(?!(${TRANSFORMED_PACKAGE_PREFIXES.join('|')}))`,
+  '/node_modules/react-native-reanimated/plugin/',
+  '/node_modules/@react-native/babel-preset/',
+];
+
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/{screens,acceptance,device}/**/*.test.{ts,tsx}'],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/nativeModuleMocks.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/screenTestSetup.ts'],
+    transformIgnorePatterns,
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
+      transformIgnorePatterns,
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};
