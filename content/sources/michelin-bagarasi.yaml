@@ -1,0 +1,3 @@
+title: Bağarası (Michelin Guide)
+url: https://guide.michelin.com/en/mugla/bodrum_2806351/restaurant/bagaras%C4%B1
+retrieved: 2027-01-11

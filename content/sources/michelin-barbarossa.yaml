@@ -1,0 +1,3 @@
+title: Barbarossa (Michelin Guide)
+url: https://guide.michelin.com/en/mugla/bodrum_2806351/restaurant/barbarossa
+retrieved: 2027-01-11

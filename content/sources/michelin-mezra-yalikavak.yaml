@@ -1,0 +1,3 @@
+title: Mezra Yalıkavak (Michelin Guide)
+url: https://guide.michelin.com/en/mugla/bodrum_2806351/restaurant/mezra-yal%C4%B1kavak
+retrieved: 2027-01-11

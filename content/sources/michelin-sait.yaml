@@ -1,0 +1,3 @@
+title: Sait (Michelin Guide)
+url: https://guide.michelin.com/en/mugla/bodrum_2806351/restaurant/sait
+retrieved: 2027-01-11

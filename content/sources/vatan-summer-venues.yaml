@@ -1,0 +1,3 @@
+title: Yazın şampiyonları (Vatan)
+url: http://www.gazetevatan.com/onur-gulmek-864397-yazar-yazisi-yazin-sampiyonlari-/
+retrieved: 2027-01-11
