@@ -1,0 +1,28 @@
+category: service
+areaId: turgutreis
+lat: 36.9997
+lon: 27.2575
+coordinateSource: >-
+  OpenStreetMap 2026-09-08, github.com/LoserFactotum/denizrota/blob/beacfd2db47f36cb16b2a9d02bd8f1c339ad965d/evidence/0faa1657c042cc1dc0bb2a945768d7e09cb463b8810b699b1f7fde10148be9d6.json; shoreline geometry. Southern quay of the marina; sources say only that the terminal is at its last gate. Estimated error 300 m.
+coordinateLicense: open
+name:
+  en: Turgutreis Ferry Terminal
+  de: Fährterminal Turgutreis
+  tr: Turgutreis Feribot İskelesi
+  ru: Паромный терминал Тургутрейса
+  zh-Hans: 图尔古特雷斯渡轮码头
+description:
+  en: >-
+    Boats to Kos leave from the marina in Turgutreis, which has its own passport control. The crossing takes 20 to 40 minutes and saves anyone staying on the west coast the trip into Bodrum.
+  de: >-
+    Schiffe nach Kos legen in der Marina von Turgutreis ab, die eine eigene Passkontrolle hat. Die Überfahrt dauert 20 bis 40 Minuten und erspart Gästen der Westküste den Weg nach Bodrum.
+  tr: >-
+    Kos tekneleri, kendi pasaport kontrolü bulunan Turgutreis marinasından kalkar. Geçiş 20 ila 40 dakika sürer ve batı kıyısında kalanları Bodrum’a gitmekten kurtarır.
+  ru: >-
+    Суда на Кос отходят из марины Тургутрейса, где есть свой паспортный контроль. Переправа занимает от 20 до 40 минут, и тем, кто живёт на западном берегу, не нужно ехать в Бодрум.
+  zh-Hans: >-
+    前往科斯岛的船从图尔古特雷斯游艇港出发，港内设有边检。航程20至40分钟，住在西岸的游客不必再绕到博德鲁姆。
+sourceIds: [zestymoments-kos, discover-turkey-peninsula]
+lastChecked: 2027-01-11
+pictures: [service-ferry]
+defaultVisitMinutes: 45

@@ -1,0 +1,3 @@
+title: The Bodrum EDITION (Cool Hunting)
+url: https://coolhunting.com/travel/the-edition-bodrum/
+retrieved: 2027-01-11
