@@ -33,6 +33,7 @@ export function describeIssue(issue: Issue): string {
       ? 'Unknown key without a value; inside { }, a comma ends the value unless the value is in quotes'
       : 'Unknown key';
   }
+  if (pathItem?.key === 'id') return `The file name is the id. ${describeInvalidValue(issue)}`;
   if (pathItem?.origin === 'key') return describeMissingKey(pathItem.key);
   if (issue.input === null) return 'The key has no value; fill it in or remove it';
   if ((pathItem?.key === 'lat' || pathItem?.key === 'lon') && issue.kind === 'validation') {

@@ -59,7 +59,7 @@ function checkLegs(reader: ContentReader, file: string, { stops }: RouteContent,
       return;
     }
     const boatOnlyStop = [stop, previousStop].find(({ placeId }) => locationsById.get(placeId)?.isBoatOnly);
-    if (boatOnlyStop && !stop.leg) {
+    if (boatOnlyStop && !stop.leg && stop.placeId !== previousStop.placeId) {
       reader.reportError(file, legPath, `Missing leg: "${boatOnlyStop.placeId}" is boat-only and has no land estimate`);
     }
   });

@@ -44,7 +44,7 @@ export function readSvg(reader: ContentReader, file: string): SvgFile | undefine
 function parseRootElement(reader: ContentReader, file: string, text: string): Element | undefined {
   try {
     const parser = new DOMParser({ onError: onWarningStopParsing });
-    return parser.parseFromString(text, 'image/svg+xml').documentElement ?? undefined;
+    return parser.parseFromString(text, 'text/xml').documentElement ?? undefined;
   } catch (error) {
     if (!(error instanceof ParseError)) throw error;
     const cause = error.message.replace(/^Reporting \w+ "(.*)" caused .*$/s, '$1');

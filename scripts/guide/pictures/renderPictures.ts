@@ -10,9 +10,9 @@ import { type Picture, PICTURE_SIZES } from './picture';
 
 const THUMBNAIL_SIDE_PIXELS = 256;
 
-// smartSubsample keeps the edges between flat colours free of chroma fringes.
-const ILLUSTRATION_WEBP_OPTIONS: WebpOptions = { quality: 82, smartSubsample: true, effort: 6 };
-const PHOTO_WEBP_OPTIONS: WebpOptions = { quality: 78, effort: 6 };
+// Flat shapes stay crisp at a quality that would blur a photograph, and the install holds about 100 scenes.
+const ILLUSTRATION_QUALITY: Record<PictureSize, number> = { cover: 50, thumbnail: 70 };
+const PHOTO_QUALITY = 78;
 
 type Encoding = { width: number; height: number; webpOptions: WebpOptions };
 
@@ -62,7 +62,9 @@ async function renderPicture(picture: Picture, cacheDirectory?: string): Promise
 }
 
 function getEncoding({ photoRef }: Picture, size: PictureSize): Encoding {
-  const webpOptions = photoRef.kind === 'photo' ? PHOTO_WEBP_OPTIONS : ILLUSTRATION_WEBP_OPTIONS;
+  const quality = photoRef.kind === 'photo' ? PHOTO_QUALITY : ILLUSTRATION_QUALITY[size];
+  // smartSubsample keeps the edges between saturated colours free of chroma fringes.
+  const webpOptions = { quality, smartSubsample: true, effort: 6 };
   return size === 'cover'
     ? { width: photoRef.width, height: photoRef.height, webpOptions }
     : { width: THUMBNAIL_SIDE_PIXELS, height: THUMBNAIL_SIDE_PIXELS, webpOptions };
