@@ -1,0 +1,3 @@
+title: Aspat (Bodrumurlaub.com)
+url: http://bodrumurlaub.com/aspat.html
+retrieved: 2027-01-11

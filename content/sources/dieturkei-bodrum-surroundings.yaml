@@ -1,0 +1,3 @@
+title: Bodrum Umgebung (dieturkei.com)
+url: https://dieturkei.com/de/travel/bodrum-ungebung.aspx
+retrieved: 2027-01-11
