@@ -1,0 +1,4 @@
+title: Turgutreis (geziotel.blogspot.com)
+url: http://geziotel.blogspot.com/2013/05/turgutreis.html
+retrieved: 2027-01-11
+publishedYear: 2013

@@ -1,0 +1,4 @@
+title: Bodrum'un halk plajlarındaki şezlonglar kaldırılıyor (Yeni Asır)
+url: https://yeniasir.com.tr/gundem/2019/05/15/mugla-bodrumun-halk-plajlarindaki-sezlonglar-kaldiriliyor
+retrieved: 2027-01-11
+publishedYear: 2019
