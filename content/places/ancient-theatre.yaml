@@ -30,10 +30,12 @@ sourceIds:
     bodrum-municipality-theatre,
     visit-turkey-theatre,
     propertyturkey-theatre,
+    ktb-bodrum-museums,
   ]
 lastChecked: 2027-01-11
 pictures: [ancient-theatre]
 defaultVisitMinutes: 30
+phone: '+90 252 316 80 61'
 hoursText:
   en: >-
     Open daily, according to undated guides; exact hours are unknown.

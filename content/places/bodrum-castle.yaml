@@ -32,10 +32,11 @@ description:
     Рыцари-иоанниты возвели эту крепость между двумя бухтами в XV веке, отчасти из камней Мавзолея; пять её башен названы по их странам. С 1960-х годов здесь работает Музей подводной археологии с Улубурунским кораблём, затонувшим судном с грузом стекла и залом карийской принцессы. Отведите не меньше двух часов: ступеней и пандусов много, а передохнуть можно в тенистых дворах.
   zh-Hans: >-
     15世纪，圣约翰骑士团在两个海湾之间建起这座要塞，部分石料取自摩索拉斯陵墓，五座塔楼以骑士们的国家命名。20世纪60年代起，这里成为水下考古博物馆，可以看到乌鲁布伦沉船、满载玻璃的沉船和卡里亚公主展厅。请至少留出两小时；台阶和坡道很多，可在阴凉的庭院里歇脚。
-sourceIds: [travelshelper-castle, sunsearch-castle, turcja-underwater-museum, lets-travel-castle]
+sourceIds: [travelshelper-castle, sunsearch-castle, turcja-underwater-museum, lets-travel-castle, ktb-bodrum-museums]
 lastChecked: 2027-01-11
 pictures: [bodrum-castle]
 defaultVisitMinutes: 120
+phone: '+90 252 316 25 16'
 hoursText:
   en: >-
     In 2024: daily 08:30–18:30 from April to October and 08:30–16:30 from November to March, with last tickets 30 minutes earlier. That summer, closing was extended to 22:00. Usually closed until midday on the first day of a religious holiday.

@@ -14,16 +14,16 @@ name:
 aliases: [Fener Burnu, Akyarlar Feneri]
 description:
   en: >-
-    A lighthouse of 1931 marks the south-west corner of the peninsula, between Akyarlar and Turgutreis. The sandy beach below it draws windsurfers and kitesurfers, which makes this a good pause on the coast road.
+    Built by the French in 1931, this lighthouse marks the south-west corner of the peninsula between Akyarlar and Turgutreis. The sand below it is known as Kum Hamamı, the Sand Bath. Windsurfers and kitesurfers use the beach nearby, which makes this a good pause on the coast road.
   de: >-
-    Ein Leuchtturm von 1931 markiert die Südwestecke der Halbinsel zwischen Akyarlar und Turgutreis. Der Sandstrand darunter zieht Wind- und Kitesurfer an und lohnt einen Halt an der Küstenstraße.
+    Der 1931 von Franzosen erbaute Leuchtturm markiert die Südwestecke der Halbinsel zwischen Akyarlar und Turgutreis. Der Sand darunter heißt Kum Hamamı, das Sandbad. Am Strand nebenan sind Wind- und Kitesurfer unterwegs, was einen Halt an der Küstenstraße lohnt.
   tr: >-
-    1931 tarihli fener, yarımadanın Akyarlar ile Turgutreis arasındaki güneybatı ucunu işaretler. Altındaki kumsal rüzgâr ve uçurtma sörfçülerini çeker; sahil yolunda mola vermek için iyi bir yerdir.
+    Fransızların 1931’de yaptığı fener, yarımadanın Akyarlar ile Turgutreis arasındaki güneybatı ucunu işaretler. Altındaki kumsal Kum Hamamı adıyla bilinir. Yakındaki plaj rüzgâr ve uçurtma sörfçülerinin uğrağıdır; sahil yolunda mola vermek için iyi bir yerdir.
   ru: >-
-    Маяк 1931 года отмечает юго-западную оконечность полуострова между Акьярларом и Тургутрейсом. Песчаный пляж под ним облюбовали виндсёрферы и кайтсёрферы, так что здесь приятно остановиться по пути вдоль моря.
+    Маяк, построенный французами в 1931 году, отмечает юго-западную оконечность полуострова между Акьярларом и Тургутрейсом. Пляж под ним называют Кум-Хамамы, «песчаная баня». Рядом катаются виндсёрферы и кайтсёрферы, так что здесь приятно остановиться по пути вдоль моря.
   zh-Hans: >-
-    这座建于1931年的灯塔立在半岛西南角，位于阿克亚尔拉尔和图尔古特雷斯之间。塔下的沙滩吸引着帆板和风筝冲浪爱好者，沿海岸公路行驶时值得稍作停留。
-sourceIds: [hurriyet-de-turgutreis, peninsula-guide-akyarlar]
+    这座灯塔由法国人建于1931年，立在半岛西南角，位于阿克亚尔拉尔和图尔古特雷斯之间。塔下的沙滩名为 Kum Hamamı，意为“沙浴”。附近海滩常有人玩帆板和风筝冲浪，沿海岸公路行驶时值得稍作停留。
+sourceIds: [peninsula-guide-akyarlar, hurriyet-de-turgutreis]
 lastChecked: 2027-01-11
 pictures: [huseyin-burnu-lighthouse]
 defaultVisitMinutes: 25

@@ -23,10 +23,18 @@ description:
     Гробница, которую Артемисия достроила для Мавсола, умершего в 353 году до н. э., была одним из семи чудес света и дала имя всем мавзолеям. Её разрушило землетрясение, камень рыцари забрали для замка, а лучшие скульптуры хранятся в Британском музее. Остались котлован фундамента, лестница и обломки колонн, поэтому сначала посмотрите макет в выставочном зале.
   zh-Hans: >-
     摩索拉斯于公元前353年去世后，阿尔特米西亚为他建成了这座陵墓；它是世界七大奇迹之一，西方语言中的“陵墓”一词便源于此。陵墓毁于地震，石料被骑士团拿去修建城堡，最精美的雕塑现藏于大英博物馆。如今只剩基坑、一段阶梯和残柱，建议先到展厅看看复原模型。
-sourceIds: [cekiste-mausoleum, rotasenin-mausoleum, holidaytravel-mausoleum, holidaystobodrum-mausoleum-earlier]
+sourceIds:
+  [
+    cekiste-mausoleum,
+    rotasenin-mausoleum,
+    holidaytravel-mausoleum,
+    holidaystobodrum-mausoleum-earlier,
+    ktb-bodrum-museums,
+  ]
 lastChecked: 2027-01-11
 pictures: [mausoleum]
 defaultVisitMinutes: 40
+phone: '+90 252 316 12 19'
 hoursText:
   en: >-
     08:30–17:00 and closed on Mondays in 2016. An undated guide says it opens daily, so check before a Monday visit.
