@@ -13,15 +13,15 @@ name:
   zh-Hans: 托尔巴海滩
 description:
   en: >-
-    Only about 6 km from Bodrum, Torba is a quiet bay among pines and olives, with a fishing harbour and a few small hotels. It suits a restful day followed by a fish dinner. The remains of a Byzantine church stand near the shore to the east.
+    Only about 6 km from Bodrum, Torba is a quiet bay among pines and olives, with a fishing harbour, a few small hotels and newer resorts. It suits a restful day followed by a fish dinner. The remains of a Byzantine church stand near the shore to the east.
   de: >-
-    Nur rund 6 km von Bodrum entfernt liegt Torba, eine stille Bucht zwischen Kiefern und Oliven mit Fischerhafen und einigen kleinen Hotels. Sie passt zu einem erholsamen Tag mit anschließendem Fischessen. Östlich stehen nahe dem Ufer die Reste einer byzantinischen Kirche.
+    Nur rund 6 km von Bodrum entfernt liegt Torba, eine stille Bucht zwischen Kiefern und Oliven mit Fischerhafen, einigen kleinen Hotels und neueren Resorts. Sie passt zu einem erholsamen Tag mit anschließendem Fischessen. Östlich stehen nahe dem Ufer die Reste einer byzantinischen Kirche.
   tr: >-
-    Bodrum’a yalnızca 6 km kadar uzaklıktaki Torba, çam ve zeytinler arasında, balıkçı barınağı ve birkaç küçük oteli olan sakin bir koydur. Dinlenerek geçen bir günün ardından balık yemek için uygundur. Doğuda, kıyıya yakın bir Bizans kilisesinin kalıntıları bulunur.
+    Bodrum’a yalnızca 6 km kadar uzaklıktaki Torba, çam ve zeytinler arasında, balıkçı barınağı, birkaç küçük oteli ve yeni tatil tesisleri olan sakin bir koydur. Dinlenerek geçen bir günün ardından balık yemek için uygundur. Doğuda, kıyıya yakın bir Bizans kilisesinin kalıntıları bulunur.
   ru: >-
-    Торба — тихая бухта среди сосен и олив всего в 6 км от Бодрума, с рыбацкой гаванью и несколькими небольшими отелями. Она хороша для спокойного дня с рыбным ужином в конце. Восточнее, недалеко от берега, сохранились руины византийской церкви.
+    Торба — тихая бухта среди сосен и олив всего в 6 км от Бодрума, с рыбацкой гаванью, несколькими небольшими отелями и новыми курортными комплексами. Она хороша для спокойного дня с рыбным ужином в конце. Восточнее, недалеко от берега, сохранились руины византийской церкви.
   zh-Hans: >-
-    托尔巴距博德鲁姆仅约6公里，是松树与橄榄树环绕的宁静海湾，有一个渔港和几家小酒店。这里适合悠闲地待上一天，再吃一顿海鲜晚餐。东侧近岸处有一座拜占庭教堂的遗迹。
+    托尔巴距博德鲁姆仅约6公里，是松树与橄榄树环绕的宁静海湾，有一个渔港、几家小酒店和一些较新的度假村。这里适合悠闲地待上一天，再吃一顿海鲜晚餐。东侧近岸处有一座拜占庭教堂的遗迹。
 sourceIds: [alaturka-torba, visitbodrum-torba]
 lastChecked: 2027-01-11
 pictures: [torba-beach]
