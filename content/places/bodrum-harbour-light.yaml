@@ -23,7 +23,7 @@ description:
     Маяк у входа в гавань стоит напротив замка, по другую сторону воды. Путь к нему лежит через марину, а это частная территория, поэтому сначала спросите разрешения на входе.
   zh-Hans: >-
     港口入口处的灯塔与城堡隔水相望。前往灯塔要穿过属于私人产业的游艇码头，请先在入口处询问。
-sourceIds: [osman-yilmaz-bodrum-light, sehir-kesif-bodrum-listings]
+sourceIds: [osman-yilmaz-bodrum-light, sehir-kesif-listings]
 lastChecked: 2027-01-11
 pictures: [bodrum-harbour-light]
 defaultVisitMinutes: 15

@@ -23,7 +23,7 @@ description:
     Деревянные гулеты и прогулочные суда выстроились вдоль обновлённой в 2020 году набережной, что дугой идёт от замка к марине. По утрам отсюда уходят экскурсии на Карааду, остров Орак и в бухту Аквариум. В праздники места разбирают рано, и к 11:00 все суда могут уже отплыть.
   zh-Hans: >-
     码头从城堡弯向游艇港，2020年经过翻修，沿岸停满木制古莱特帆船和观光船。前往卡拉岛、奥拉克岛和水族馆湾的一日游早上出发。节假日船位很早就满，到11点船可能已全部离港。
-sourceIds: [bodrum-info-bays, portseurope-bodrum-harbour, hurriyet-boat-trips]
+sourceIds: [bodrum-info-bays, portseurope-bodrum, hurriyet-boat-trips]
 lastChecked: 2027-01-11
 pictures: [bodrum-harbour]
 defaultVisitMinutes: 30
