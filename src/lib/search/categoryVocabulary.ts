@@ -1,0 +1,21 @@
+import type { Category } from '../guide/schema';
+
+/**
+ * The words that find a category, in English, German, Turkish, Russian and Chinese. They are never displayed.
+ * A term matches the start of a word, so a singular is listed only where its plural does not begin with it.
+ */
+export const CATEGORY_VOCABULARY: Record<Category, string> = {
+  beach: 'beaches, Strände, plajlar plajı, пляжи, 海滩 沙滩',
+  bay: 'bays coves, Buchten, koylar koyu, бухта бухты заливы, 海湾',
+  marina:
+    'marinas harbours harbors, Jachthäfen Yachthäfen Häfen, marinalar yat limanları, марина марины гавань гавани, 游艇码头 港口',
+  ancientSite:
+    'ancient sites ruins, antike Stätten Ruinen, antik kentler alanlar ören yerleri yeri, древность древности античные памятники руины, 古迹 古代遗址',
+  viewpoint:
+    'viewpoints views, Aussichtspunkte, manzara seyir noktası noktaları, смотровая смотровые площадка площадки, 观景点 观景台',
+  restaurant: 'restaurants, restoranlar lokantalar, рестораны, 餐厅 餐馆',
+  hotel: 'hotels, oteller, отель отели гостиница гостиницы, 酒店',
+  nightlife: 'nightlife bars clubs, Nachtleben, gece hayatı barlar, ночная жизнь бары клубы, 夜生活 酒吧',
+  wellness: 'wellness spas, sağlık bakım, велнес спа оздоровление, 康养 养生 水疗',
+  service: 'services, Dienstleistungen Dienste, hizmetler, услуга услуги сервисы службы, 服务',
+};

@@ -1,0 +1,95 @@
+import { CATEGORIES, type Guide, type Place } from '../guide/schema';
+import { CATEGORY_VOCABULARY } from './categoryVocabulary';
+import { normalizeSearchText } from './normalizeSearchText';
+import { findCorrections, getRequiredSubstring, isChineseTerm, parseQueryTerms } from './searchTerms';
+
+type SearchEntry = {
+  place: Place;
+  /** The normalised names and aliases, each between two `NAME_DELIMITER`s. */
+  names: string;
+  /** `names`, then the normalised names of the area and the category. */
+  text: string;
+};
+
+/** Entries are ordered by name length, so that the shorter of two equally good names ranks first. */
+export type SearchIndex = { entries: readonly SearchEntry[] };
+
+type Match = { place: Place; penalty: number };
+
+const NAME_DELIMITER = ' \n ';
+
+/** What a term adds to a match's penalty, by where it is found. A query that is a whole name has no penalty. */
+const TERM_PENALTIES = { nameWord: 1, nameWordStart: 2, insideNameWord: 3, areaOrCategory: 100 };
+
+export function createSearchIndex({ places, areas }: Pick<Guide, 'places' | 'areas'>): SearchIndex {
+  const areaTexts = new Map(areas.map((area) => [area.id, normalizeNames(Object.values(area.name))]));
+  const categoryTexts = new Map(
+    CATEGORIES.map((category) => [category, normalizeNames([CATEGORY_VOCABULARY[category]])]),
+  );
+  const entries = places.map((place) => {
+    const names = normalizeNames([...Object.values(place.name), ...(place.aliases ?? [])]);
+    return { place, names, text: names + (areaTexts.get(place.areaId) ?? '') + categoryTexts.get(place.category) };
+  });
+  return { entries: entries.sort((first, second) => first.place.name.en.length - second.place.name.en.length) };
+}
+
+/**
+ * Returns the places that match every word of `query`, best first. One typo is forgiven when nothing matches exactly.
+ * A query without a letter or digit returns no places.
+ */
+export function searchPlaces({ entries }: SearchIndex, query: string): Place[] {
+  const terms = parseQueryTerms(query);
+  if (terms.length === 0) return [];
+
+  let matches = findMatches(entries, terms);
+  if (matches.length === 0 && terms.some(isChineseTerm)) {
+    // Chinese has no spaces, so one term may hold several words, such as an area and a category.
+    matches = findMatches(
+      entries,
+      terms.flatMap((term) => (isChineseTerm(term) ? [...term] : term)),
+    );
+  }
+  if (matches.length === 0) matches = findMatchesWithTypo(entries, terms);
+
+  matches.sort((first, second) => first.penalty - second.penalty);
+  return [...new Set(matches.map((match) => match.place))];
+}
+
+function normalizeNames(names: string[]): string {
+  return normalizeSearchText(NAME_DELIMITER + [...new Set(names)].join(NAME_DELIMITER) + NAME_DELIMITER);
+}
+
+function filterEntries(entries: readonly SearchEntry[], terms: string[]): readonly SearchEntry[] {
+  return terms
+    .map(getRequiredSubstring)
+    .reduce((remaining, substring) => remaining.filter((entry) => entry.text.includes(substring)), entries);
+}
+
+function findMatches(entries: readonly SearchEntry[], terms: string[]): Match[] {
+  const wholeName = NAME_DELIMITER + terms.join(' ') + NAME_DELIMITER;
+  return filterEntries(entries, terms).map(({ place, names }) => ({
+    place,
+    penalty: names.includes(wholeName) ? 0 : terms.reduce((sum, term) => sum + getTermPenalty(names, term), 0),
+  }));
+}
+
+/** Tries each term as the misspelt one. A place appears once for each correction that it matches. */
+function findMatchesWithTypo(entries: readonly SearchEntry[], terms: string[]): Match[] {
+  return terms.flatMap((term, typoIndex) => {
+    const termsBefore = terms.slice(0, typoIndex);
+    const termsAfter = terms.slice(typoIndex + 1);
+    const candidates = filterEntries(entries, [...termsBefore, ...termsAfter]);
+    if (candidates.length === 0) return [];
+    const corrections = findCorrections(
+      term,
+      candidates.map((entry) => entry.text),
+    );
+    return corrections.flatMap((correction) => findMatches(candidates, [...termsBefore, correction, ...termsAfter]));
+  });
+}
+
+function getTermPenalty(names: string, term: string): number {
+  if (!names.includes(term)) return TERM_PENALTIES.areaOrCategory;
+  if (names.includes(` ${term} `)) return TERM_PENALTIES.nameWord;
+  return names.includes(` ${term}`) ? TERM_PENALTIES.nameWordStart : TERM_PENALTIES.insideNameWord;
+}
