@@ -1,0 +1,102 @@
+import { MAX_TITLE_LENGTH, type PlanContent, type PlanStop } from '../plan/schema';
+import { countCodePoints } from '../text/codePoints';
+import type { Language } from '../text/languages';
+import { decodePlanPayload, encodePlanPayload, isWithinLinkLimits } from './planPayload';
+
+export const MAX_LINK_BYTES = 8192;
+/** A longer text is not searched for a link. The longest shared message is less than half of it. */
+export const MAX_MESSAGE_LENGTH = 65_536;
+
+const APP_LINK_PREFIX = 'meltem://plan/';
+
+/**
+ * Captures the payload of either link form. A payload is a JSON array that starts with a digit, so its base64url
+ * starts with "Wz" and never ends in "-" or "_": those are punctuation after the link.
+ */
+const LINK_PATTERN = /(?:[Mm]eltem:\/\/plan\/|\/plan\/?#)(Wz[\w-]*[A-Za-z0-9])/g;
+
+/** Control characters and lone surrogates, each of which JSON may write as 6 bytes. */
+const JSON_ESCAPED_CHARACTERS = /[\u0000-\u001f\ud800-\udfff]/gu;
+
+/**
+ * Applied cumulatively until the link fits. Only the first is needed for names in ordinary text. After the last, a
+ * stop takes at most 356 bytes of JSON and the rest of the plan 580, which is 7,894 bytes of base64url for 15 stops.
+ */
+const STOP_REDUCTIONS = [omitNote, omitTranslatedNames, compactSnapshot];
+
+export type SharedPlan = PlanContent;
+
+export type PlanLinkOptions = {
+  /** Defaults to true. */
+  includeNotes?: boolean;
+  /** Place names are sent in English and in this language. */
+  language?: Language;
+  /** The origin of the static share page, such as `https://example.org`. Without it the link uses the app's scheme. */
+  baseUrl?: string;
+};
+
+export type PlanLink = {
+  url: string;
+  /** True when the plan has a note that the link lacks, because `includeNotes` is false or the notes do not fit. */
+  areNotesOmitted: boolean;
+};
+
+/** Returns a link of at most `MAX_LINK_BYTES`. Throws if `plan` is outside the plan limits. */
+export function createPlanLink(plan: PlanContent, options: PlanLinkOptions = {}): PlanLink {
+  if (!isWithinLinkLimits(plan)) throw new RangeError('plan is outside the title, note, stop or leg limits');
+  const { includeNotes = true, language = 'en', baseUrl } = options;
+  const prefix = baseUrl ? `${baseUrl.replace(/\/+$/, '')}/plan#` : APP_LINK_PREFIX;
+  // The title limit ignores surrounding whitespace, which is therefore unbounded.
+  const title = countCodePoints(plan.title) > MAX_TITLE_LENGTH ? plan.title.trim() : plan.title;
+  const createUrl = (stops: PlanStop[]): string => prefix + encodePlanPayload({ ...plan, title, stops }, language);
+
+  let stops = includeNotes ? plan.stops : plan.stops.map(omitNote);
+  let url = createUrl(stops);
+  for (const reduceStop of STOP_REDUCTIONS) {
+    if (fitsLink(url)) break;
+    stops = stops.map(reduceStop);
+    url = createUrl(stops);
+  }
+  if (!fitsLink(url)) throw new RangeError(`baseUrl leaves no room for the plan in ${MAX_LINK_BYTES} bytes`);
+  return { url, areNotesOmitted: plan.stops.some(hasNote) && !stops.some(hasNote) };
+}
+
+/**
+ * Returns the plan of the last link in `text`, or null if there is none or it cannot be read. A shared message ends
+ * with its link, so an earlier one is part of a title or a note.
+ */
+export function parsePlanLink(text: string): SharedPlan | null {
+  if (text.length > MAX_MESSAGE_LENGTH) return null;
+  const payload = [...text.matchAll(LINK_PATTERN)].pop()?.[1];
+  return payload && fitsLink(APP_LINK_PREFIX + payload) ? decodePlanPayload(payload) : null;
+}
+
+function fitsLink(url: string): boolean {
+  return new TextEncoder().encode(url).length <= MAX_LINK_BYTES;
+}
+
+function hasNote(stop: PlanStop): boolean {
+  return stop.note !== '';
+}
+
+function omitNote(stop: PlanStop): PlanStop {
+  return { ...stop, note: '' };
+}
+
+function omitTranslatedNames(stop: PlanStop): PlanStop {
+  return { ...stop, placeSnapshot: { ...stop.placeSnapshot, name: { en: stop.placeSnapshot.name.en } } };
+}
+
+/** Replaces unprintable characters in the name and rounds the position to about 10 cm. */
+function compactSnapshot(stop: PlanStop): PlanStop {
+  const { name, lat, lon, isBoatOnly } = stop.placeSnapshot;
+  return {
+    ...stop,
+    placeSnapshot: {
+      name: { en: name.en.replace(JSON_ESCAPED_CHARACTERS, '\ufffd') },
+      lat: Number(lat.toFixed(6)),
+      lon: Number(lon.toFixed(6)),
+      isBoatOnly,
+    },
+  };
+}
