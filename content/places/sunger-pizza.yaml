@@ -21,7 +21,7 @@ description:
   ru: >-
     Простая пиццерия, много лет работающая на набережной у марины Бодрума. Гостей бывает столько, что они занимают и тротуар; есть ещё столики на крыше.
   zh-Hans: >-
-    博德鲁姆游艇港旁滨海大道上一家经营多年的休闲披萨店。繁忙时客人会一直坐到人行道上；屋顶露台也有餐桌。
+    博德鲁姆游艇码头旁滨海大道上一家经营多年的休闲披萨店。繁忙时客人会一直坐到人行道上；屋顶露台也有餐桌。
 sourceIds: [pansies-promenade, thoroughly-good-sunger, sehir-kesif-listings]
 lastChecked: 2027-01-11
 pictures: [restaurant-pizza-oven]

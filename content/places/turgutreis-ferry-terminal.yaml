@@ -13,15 +13,15 @@ name:
   zh-Hans: 图尔古特雷斯渡轮码头
 description:
   en: >-
-    Boats to Kos leave from the marina in Turgutreis, which has its own passport control. The crossing takes 20 to 40 minutes and saves anyone staying on the west coast the trip into Bodrum.
+    Boats to Kos leave from the last gate of Turgutreis marina; arrive early with your passport. The crossing takes 20 to 40 minutes and saves anyone staying on the west coast the trip into Bodrum.
   de: >-
-    Schiffe nach Kos legen in der Marina von Turgutreis ab, die eine eigene Passkontrolle hat. Die Überfahrt dauert 20 bis 40 Minuten und erspart Gästen der Westküste den Weg nach Bodrum.
+    Schiffe nach Kos legen am letzten Tor der Marina Turgutreis ab; kommen Sie frühzeitig und mit Reisepass. Die Überfahrt dauert 20 bis 40 Minuten und erspart Gästen der Westküste den Weg nach Bodrum.
   tr: >-
-    Kos tekneleri, kendi pasaport kontrolü bulunan Turgutreis marinasından kalkar. Geçiş 20 ila 40 dakika sürer ve batı kıyısında kalanları Bodrum’a gitmekten kurtarır.
+    Kos tekneleri Turgutreis marinasının son kapısından kalkar; pasaportunuzla erkenden gelin. Geçiş 20 ila 40 dakika sürer ve batı kıyısında kalanları Bodrum’a gitmekten kurtarır.
   ru: >-
-    Суда на Кос отходят из марины Тургутрейса, где есть свой паспортный контроль. Переправа занимает от 20 до 40 минут, и тем, кто живёт на западном берегу, не нужно ехать в Бодрум.
+    Суда на Кос отходят от последних ворот марины Тургутрейса; приходите заранее и с паспортом. Переправа занимает от 20 до 40 минут, и тем, кто живёт на западном берегу, не нужно ехать в Бодрум.
   zh-Hans: >-
-    前往科斯岛的船从图尔古特雷斯游艇港出发，港内设有边检。航程20至40分钟，住在西岸的游客不必再绕到博德鲁姆。
+    前往科斯岛的船从图尔古特雷斯游艇码头最后一个入口处出发，请带上护照提早到达。航程20至40分钟，住在西岸的游客不必再绕到博德鲁姆。
 sourceIds: [zestymoments-kos, discover-turkey-peninsula]
 lastChecked: 2027-01-11
 pictures: [service-ferry]
