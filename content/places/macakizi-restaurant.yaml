@@ -15,11 +15,11 @@ description:
   en: >-
     Aret Sahakyan reworks Aegean cooking at this one-star Michelin restaurant, on the hillside of the Maçakızı hotel above Türkbükü bay. It suits a long dinner with wine: the list ranges across Türkiye and Europe and is strong on champagne. The approach road is narrow and winding.
   de: >-
-    Aret Sahakyan interpretiert in diesem Restaurant mit einem Michelin-Stern die ägäische Küche neu, am Hang des Hotels Maçakızı über der Bucht von Türkbükü. Es eignet sich für ein langes Abendessen mit Wein: Die Karte reicht von der Türkei bis nach Europa und führt viel Champagner. Die Zufahrt ist schmal und kurvig.
+    Aret Sahakyan interpretiert in diesem Restaurant mit einem Michelin-Stern die ägäische Küche neu, am Hang des Hotels Maçakızı über der Bucht von Türkbükü. Es eignet sich für ein langes Abendessen mit Wein: Die Karte umfasst türkische und europäische Anbaugebiete und viel Champagner. Die Zufahrt ist schmal und kurvig.
   tr: >-
     Türkbükü koyuna bakan yamaçtaki Maçakızı otelinin bir Michelin yıldızlı restoranında Aret Sahakyan Ege mutfağını yeniden yorumluyor. Şarap eşliğinde uzun bir akşam yemeğine uygundur: Türkiye ve Avrupa bağlarını kapsayan listede şampanya da boldur. Otele giden yol dar ve virajlıdır.
   ru: >-
-    В этом ресторане со звездой Michelin на склоне отеля Maçakızı над бухтой Тюркбюкю Арет Саакян по-новому готовит эгейские блюда. Он подходит для долгого ужина с вином: в карте есть Турция и Европа и большой выбор шампанского. Дорога сюда узкая и извилистая.
+    В этом ресторане со звездой Michelin на склоне отеля Maçakızı над бухтой Тюркбюкю Арет Саакян по-новому готовит эгейские блюда. Он подходит для долгого ужина с вином: в карте турецкие и европейские вина и большой выбор шампанского. Дорога сюда узкая и извилистая.
   zh-Hans: >-
     这家米其林一星餐厅位于图尔克布库湾上方山坡的 Maçakızı 酒店内，主厨 Aret Sahakyan 重新演绎爱琴海菜。适合配着葡萄酒慢慢享用晚餐：酒单涵盖土耳其和欧洲产区，香槟尤其丰富。前往的道路狭窄多弯。
 sourceIds: [michelin-macakizi-restaurant]

@@ -17,7 +17,7 @@ description:
   de: >-
     Eine zwanglose, alteingesessene Pizzeria an der Promenade bei der Marina von Bodrum. Oft ist so viel los, dass die Gäste bis auf den Gehweg sitzen; weitere Tische gibt es auf der Dachterrasse.
   tr: >-
-    Bodrum marinasının yanında, sahil yolunda yıllardır hizmet veren salaş bir pizzacı. Kalabalık zaman zaman kaldırıma taşar; çatı terasında da masalar vardır.
+    Bodrum marinasının yanında, sahil yolunda yıllardır hizmet veren rahat bir pizzacı. Kalabalık zaman zaman kaldırıma taşar; çatı terasında da masalar vardır.
   ru: >-
     Простая пиццерия, много лет работающая на набережной у марины Бодрума. Гостей бывает столько, что они занимают и тротуар; есть ещё столики на крыше.
   zh-Hans: >-

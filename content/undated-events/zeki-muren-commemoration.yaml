@@ -3,7 +3,7 @@ title:
   de: Gedenkfeiern für Zeki Müren
   tr: Zeki Müren’i anma törenleri
   ru: Дни памяти Зеки Мюрена
-  zh-Hans: 泽基·米伦纪念活动
+  zh-Hans: 泽基·穆伦纪念活动
 description:
   en: >-
     Admirers of the singer gather at his former home. As of 2018, ceremonies were held each 24 September and 6 December.
@@ -19,7 +19,7 @@ venue:
   en: Zeki Müren Art Museum
   de: Zeki-Müren-Kunstmuseum
   tr: Zeki Müren Sanat Müzesi
-  ru: Музей Зеки Мюрена
-  zh-Hans: 泽基·米伦艺术博物馆
+  ru: Дом-музей Зеки Мюрена
+  zh-Hans: 泽基·穆伦艺术博物馆
 usualMonths: [9, 12]
 sourceIds: [ulusal-zeki-muren]
