@@ -1,5 +1,11 @@
-import { sourceSchema, undatedEventSchema } from '../../../src/lib/guide/schema';
-import type { Event, PracticalTopic, Source, UndatedEvent } from '../../../src/lib/guide/schema';
+import {
+  type Event,
+  type PracticalTopic,
+  type Source,
+  sourceSchema,
+  type UndatedEvent,
+  undatedEventSchema,
+} from '../../../src/lib/guide/schema';
 import type { ContentReader } from './contentReader';
 import {
   type AreaContent,

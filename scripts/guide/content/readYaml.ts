@@ -9,6 +9,13 @@ const TIME_KEYS = ['startTime', 'opens', 'closes'];
 const DATE_KEYS = ['retrieved', 'lastChecked', 'startDate', 'endDate'];
 const DECIMAL_KEYS = ['lat', 'lon'];
 
+/** Causes that the parser's own messages do not name, matched against the line of the error. */
+const SYNTAX_HINTS = [
+  { linePattern: /^ *\t/, hint: 'indent with spaces, not tabs' },
+  { linePattern: /^ *([\w-]+:)?\u00a0/, hint: 'replace the no-break space with a plain space' },
+  { linePattern: /^```/, hint: 'remove the Markdown code fence' },
+];
+
 /** Returns the file's top-level mapping with normalized strings, or undefined after reporting an error. */
 export function readYamlMapping(reader: ContentReader, file: string): Record<string, unknown> | undefined {
   const text = reader.readText(file);
@@ -17,7 +24,8 @@ export function readYamlMapping(reader: ContentReader, file: string): Record<str
   // The core schema keeps bare dates and times as strings, even under a `%YAML 1.1` directive.
   const document = parseDocument(text, { schema: 'core', stringKeys: true });
   const syntaxErrors = [...document.errors, ...document.warnings];
-  for (const error of syntaxErrors) reader.reportError(file, [], describeSyntaxError(error, text));
+  const messages = new Set(syntaxErrors.map((error) => describeSyntaxError(error, text)));
+  for (const message of messages) reader.reportError(file, [], message);
   if (syntaxErrors.some((error) => error.code !== 'DUPLICATE_KEY')) return undefined;
 
   normalizeScalars(document);
@@ -37,7 +45,11 @@ function isMapping(value: unknown): value is Record<string, unknown> {
 }
 
 function describeSyntaxError(error: YAMLError, text: string): string {
-  const lineNumber = error.linePos?.[0].line;
+  const lineNumber = error.linePos?.[0].line ?? 1;
+  const line = text.split('\n')[lineNumber - 1] ?? '';
+  const hint = SYNTAX_HINTS.find(({ linePattern }) => linePattern.test(line))?.hint;
+  if (hint) return `Invalid YAML at line ${lineNumber}: ${hint}`;
+
   switch (error.code) {
     case 'DUPLICATE_KEY':
       return `Duplicate key "${text.slice(error.pos[0]).split(':', 1)[0]}" at line ${lineNumber}`;

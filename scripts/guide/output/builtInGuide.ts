@@ -3,8 +3,14 @@ import path from 'node:path';
 
 import { GUIDE_FILE_NAME } from '../../../src/lib/guide/manifest';
 import { getPicturePath } from '../../../src/lib/guide/pictures';
-import { computeSha256, type FileMap, listFileNames, readFileIfExists } from '../files';
-import { serializeIndentedJson, writeFiles } from '../files';
+import {
+  computeSha256,
+  type FileMap,
+  listFileNames,
+  readFileIfExists,
+  serializeIndentedJson,
+  writeFiles,
+} from '../files';
 import { type Picture, PICTURE_SIZES } from '../pictures/picture';
 import { computeInputSha256 } from '../pictures/renderPictures';
 import type { ValidatedContent } from '../validateContent';

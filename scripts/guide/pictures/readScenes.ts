@@ -14,7 +14,8 @@ const SCENE_HEIGHT = 800;
 const SCENE_VIEW_BOX = `0 0 ${SCENE_WIDTH} ${SCENE_HEIGHT}`;
 
 type SymbolLibrary = {
-  svgFiles: SvgFile[];
+  /** The children of every symbol file's root, serialized. */
+  childrenXml: string;
   filesById: ReadonlyMap<string, string>;
   sha256: string;
   /** False when a symbol file is malformed, so that its ids are unknown. */
@@ -37,7 +38,8 @@ function readSymbolLibrary(reader: ContentReader): SymbolLibrary {
 
   const isComplete = svgFiles.length === files.length;
   if (isComplete) svgFiles.forEach((svgFile) => checkReferencedIds(reader, svgFile, filesById));
-  return { svgFiles, filesById, isComplete, sha256: computeSha256(svgFiles.map(({ text }) => text).join('')) };
+  const childrenXml = svgFiles.map(serializeChildren).join('');
+  return { childrenXml, filesById, isComplete, sha256: computeSha256(svgFiles.map(({ text }) => text).join('')) };
 }
 
 function readScene(reader: ContentReader, file: string, key: string, library: SymbolLibrary): Picture | undefined {
@@ -76,15 +78,23 @@ function checkReferencedIds(reader: ContentReader, svgFile: SvgFile, filesById: 
 }
 
 async function rasterizeScene(scene: SvgFile, library: SymbolLibrary): Promise<Sharp> {
-  const root = scene.root.cloneNode(false);
-  // The symbols come first, so that a scene's own style sheet overrides theirs.
-  for (const svgFile of [...library.svgFiles, scene]) {
-    for (const child of svgFile.root.childNodes) root.appendChild(child.cloneNode(true));
-  }
-  const { pixels, width, height } = await renderAsync(new XMLSerializer().serializeToString(root), {
+  const svg = insertSymbols(scene, library);
+  const { pixels, width, height } = await renderAsync(svg, {
     background: 'white',
     fitTo: { mode: 'width', value: SCENE_WIDTH },
     font: { loadSystemFonts: false },
   });
   return sharp(pixels, { raw: { width, height, channels: 4 } }).removeAlpha();
+}
+
+/** The symbols precede the scene's children, so that the scene's own style sheet overrides theirs. */
+function insertSymbols(scene: SvgFile, library: SymbolLibrary): string {
+  const serializer = new XMLSerializer();
+  const rootAttributes = [...scene.root.attributes].map((attribute) => serializer.serializeToString(attribute));
+  return `<svg ${rootAttributes.join(' ')}>${library.childrenXml}${serializeChildren(scene)}</svg>`;
+}
+
+function serializeChildren({ root }: SvgFile): string {
+  const serializer = new XMLSerializer();
+  return [...root.childNodes].map((child) => serializer.serializeToString(child)).join('');
 }

@@ -56,6 +56,14 @@ describe('ambiguous or malformed input', () => {
     expect(await collectErrors({ [PLACE_FILE]: contents })).toEqual([expect.stringContaining(expectedCause)]);
   });
 
+  it.each([
+    ['indent with spaces, not tabs', PLACE_YAML.replace('  en: Bitez', '\ten: Bitez')],
+    ['replace the no-break space', PLACE_YAML.replace('category: ', 'category:\u00a0')],
+    ['remove the Markdown code fence', ['```yaml', PLACE_YAML, '```'].join('\n')],
+  ])('advises to %s', async (expectedHint, yaml) => {
+    expect(await collectErrors({ [PLACE_FILE]: yaml })).toContainEqual(expect.stringContaining(expectedHint));
+  });
+
   it('does not read 3.000 meters as 3', async () => {
     const yaml = `${stringify(ITINERARY)}    leg: { minutes: 60, meters: 3.000, reason: A rough path }\n`;
 
