@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { findBestOrder } from '../../../src/lib/plan/bestOrder';
 import { setManualLeg } from '../../../src/lib/plan/editPlan';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createSearchIndex, searchPlaces } from '../../../src/lib/search/placeSearch';
 import { createFixturePlace, fixtureGuide } from '../../support/fixtureGuide';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { TRAVEL_MODES, TRAVEL_SOURCES } from '../../../src/lib/guide/schema';
 import { toClockTime } from '../../../src/lib/time/clockTime';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { moveStop, setManualLeg, updateStop } from '../../../src/lib/plan/editPlan';
 import { findPlanErrors } from '../../../src/lib/plan/findPlanErrors';
