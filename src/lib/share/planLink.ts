@@ -16,7 +16,7 @@ const APP_LINK_PREFIX = 'meltem://plan/';
 const LINK_PATTERN = /(?:[Mm]eltem:\/\/plan\/|\/plan\/?#)(Wz[\w-]*[A-Za-z0-9])/g;
 
 /** Control characters and lone surrogates, each of which JSON may write as 6 bytes. */
-const JSON_ESCAPED_CHARACTERS = /[\u0000-\u001f\ud800-\udfff]/gu;
+const JSON_ESCAPED_CODE_POINT = /^[\u0000-\u001f\ud800-\udfff]$/;
 
 /**
  * Applied cumulatively until the link fits. Only the first is needed for names in ordinary text. After the last, a
@@ -93,7 +93,7 @@ function compactSnapshot(stop: PlanStop): PlanStop {
   return {
     ...stop,
     placeSnapshot: {
-      name: { en: name.en.replace(JSON_ESCAPED_CHARACTERS, '\ufffd') },
+      name: { en: Array.from(name.en, (codePoint) => codePoint.replace(JSON_ESCAPED_CODE_POINT, '\ufffd')).join('') },
       lat: Number(lat.toFixed(6)),
       lon: Number(lon.toFixed(6)),
       isBoatOnly,

@@ -129,7 +129,8 @@ describe('size', () => {
   test.each([
     ['emoji', '😀'],
     ['control characters', '\u0001'],
-    ['lone surrogates', '\ud800'],
+    ['lone high surrogates', '\ud800'],
+    ['lone low surrogates', '\udc00'],
   ])('the largest plan in %s fits with a base URL of 250 characters', (_script, character) => {
     const name = { en: character.repeat(60), 'zh-Hans': character.repeat(60) };
     const source = {
