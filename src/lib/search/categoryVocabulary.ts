@@ -2,7 +2,7 @@ import type { Category } from '../guide/schema';
 
 /**
  * The words that find a category, in English, German, Turkish, Russian and Chinese. They are never displayed.
- * A term matches the start of a word, so a singular is listed only where its plural does not begin with it.
+ * They include the interface's category names. A singular is listed only where its plural does not begin with it.
  */
 export const CATEGORY_VOCABULARY: Record<Category, string> = {
   beach: 'beaches, Strände, plajlar plajı, пляжи, 海滩 沙滩',
@@ -10,12 +10,12 @@ export const CATEGORY_VOCABULARY: Record<Category, string> = {
   marina:
     'marinas harbours harbors, Jachthäfen Yachthäfen Häfen, marinalar yat limanları, марина марины гавань гавани, 游艇码头 港口',
   ancientSite:
-    'ancient sites ruins, antike Stätten Ruinen, antik kentler alanlar ören yerleri yeri, древность древности античные памятники руины, 古迹 古代遗址',
+    'ancient sites ruins, antike historische Stätten Ruinen, antik tarihî yerler kentler alanlar ören yerleri yeri, древность древности античные памятники истории руины, 古迹 古代遗址',
   viewpoint:
-    'viewpoints views, Aussichtspunkte, manzara seyir noktası noktaları, смотровая смотровые площадка площадки, 观景点 观景台',
+    'viewpoints views, Aussichtspunkte Aussichten, manzara seyir noktası noktaları, смотровая смотровые площадка площадки видовая точка панорама панорамы, 观景点 观景台',
   restaurant: 'restaurants, restoranlar lokantalar, рестораны, 餐厅 餐馆',
   hotel: 'hotels, oteller, отель отели гостиница гостиницы, 酒店',
   nightlife: 'nightlife bars clubs, Nachtleben, gece hayatı barlar, ночная жизнь бары клубы, 夜生活 酒吧',
-  wellness: 'wellness spas, sağlık bakım, велнес спа оздоровление, 康养 养生 水疗',
+  wellness: 'wellness spas hammams, spa ve hamamlar sağlık, спа и хамамы велнес оздоровление, 康养 养生 水疗',
   service: 'services, Dienstleistungen Dienste, hizmetler, услуга услуги сервисы службы, 服务',
 };

@@ -20,6 +20,8 @@ const NAME_DELIMITER = ' \n ';
 
 /** What a term adds to a match's penalty, by where it is found. A query that is a whole name has no penalty. */
 const TERM_PENALTIES = { nameWord: 1, nameWordStart: 2, insideNameWord: 3, areaOrCategory: 100 };
+/** For a name that starts with the query. It is below any term penalty, so it only breaks ties. */
+const NAME_START_BONUS = 0.5;
 
 export function createSearchIndex({ places, areas }: Pick<Guide, 'places' | 'areas'>): SearchIndex {
   const areaTexts = new Map(areas.map((area) => [area.id, normalizeNames(Object.values(area.name))]));
@@ -66,11 +68,13 @@ function filterEntries(entries: readonly SearchEntry[], terms: string[]): readon
 }
 
 function findMatches(entries: readonly SearchEntry[], terms: string[]): Match[] {
-  const wholeName = NAME_DELIMITER + terms.join(' ') + NAME_DELIMITER;
-  return filterEntries(entries, terms).map(({ place, names }) => ({
-    place,
-    penalty: names.includes(wholeName) ? 0 : terms.reduce((sum, term) => sum + getTermPenalty(names, term), 0),
-  }));
+  const nameStart = NAME_DELIMITER + terms.join(' ');
+  const wholeName = nameStart + NAME_DELIMITER;
+  return filterEntries(entries, terms).map(({ place, names }) => {
+    if (names.includes(wholeName)) return { place, penalty: 0 };
+    const penalty = terms.reduce((sum, term) => sum + getTermPenalty(names, term), 0);
+    return { place, penalty: names.includes(nameStart) ? penalty - NAME_START_BONUS : penalty };
+  });
 }
 
 /** Tries each term as the misspelt one. A place appears once for each correction that it matches. */

@@ -110,6 +110,12 @@ describe('ranking', () => {
     expect(searchIds('lemon')).toEqual(['lemon', 'lemongrass']);
   });
 
+  test('a name that starts with the query precedes a shorter one that only contains it', () => {
+    const places = ['Zuma Torba', 'Torba Harbour'].map((name) => createFixturePlace({ id: name }));
+    const [firstPlace] = searchPlaces(createSearchIndex({ places, areas: [] }), 'torba');
+    expect(firstPlace.id).toBe('Torba Harbour');
+  });
+
   test('a term of two letters matches only the start of a word', () => {
     expect(searchIds('le')).toEqual(['lemon', 'lemongrass']);
   });
