@@ -39,7 +39,7 @@ const importZones = [
   ...[...FEATURES, 'common'].map((feature) => ({
     target: `./src/features/${feature}`,
     from: './src/features',
-    except: [`./${feature}`, './common'],
+    except: [...new Set([`./${feature}`, './common'])],
     message: 'Move code that two features share to features/common.',
   })),
   {

@@ -11,6 +11,7 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   '@shopify/flash-list',
   '@tamagui/font-inter',
   'uuid',
+  'make-plural',
   'nanoid',
 ];
 

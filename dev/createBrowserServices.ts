@@ -1,0 +1,42 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { bundledGuide } from '../src/services/device/bundledGuide';
+import { deviceClock } from '../src/services/device/deviceClock';
+import { createDeviceNetworkMonitor } from '../src/services/device/deviceNetworkMonitor';
+import { deviceUrlOpener } from '../src/services/device/deviceUrlOpener';
+import type { Services } from '../src/services/types';
+import { applyConditions } from './fakes/applyConditions';
+import { browserDateTimeInput } from './fakes/browserDateTimeInput';
+import { browserShareSheet } from './fakes/browserShareSheet';
+import type { Conditions, ConditionsStore } from './fakes/conditions';
+import { createFakeHosts } from './fakes/createFakeHosts';
+import { createFakeLocationSource } from './fakes/fakeLocationSource';
+import { createMemoryGuideFileStore } from './fakes/memoryGuideFileStore';
+
+declare global {
+  interface Window {
+    /** Browser automation sets this before the page loads. */
+    initialConditions?: Partial<Conditions>;
+    /** Browser automation calls this to change the conditions afterwards. */
+    setConditions: (changes: Partial<Conditions>) => void;
+  }
+}
+
+/** Returns fakes for the three hosts and for the modules that a browser lacks. Plans are kept in localStorage. */
+export function createBrowserServices(conditions: ConditionsStore): Services {
+  window.setConditions = conditions.setState;
+  conditions.setState(window.initialConditions ?? {});
+  return {
+    bundledGuide,
+    ...applyConditions(
+      { storage: AsyncStorage, clock: deviceClock, network: createDeviceNetworkMonitor() },
+      conditions,
+    ),
+    ...createFakeHosts(conditions, bundledGuide),
+    urlOpener: deviceUrlOpener,
+    shareSheet: browserShareSheet,
+    dateTimeInput: browserDateTimeInput,
+    location: createFakeLocationSource(conditions),
+    guideFileStore: createMemoryGuideFileStore(conditions),
+  };
+}

@@ -1,0 +1,44 @@
+import { type ReactElement, useState } from 'react';
+
+import { useLocalization } from '../../i18n/LocalizationProvider';
+import type { Area } from '../../lib/guide/schema';
+import { OptionSheet } from '../../ui/OptionSheet';
+import { ToggleChip } from '../../ui/ToggleChip';
+
+type Props = {
+  title: string;
+  areas: readonly Area[];
+  /** Undefined stands for all areas. */
+  areaId: string | undefined;
+  onChange: (areaId: string | undefined) => void;
+};
+
+export function AreaFilterChip({ title, areas, areaId, onChange }: Props): ReactElement {
+  const { t, localize } = useLocalization();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const options = [
+    { value: undefined, label: t('common.allAreas') },
+    ...areas.map((area) => ({ value: area.id, label: localize(area.name) })),
+  ];
+  const label = options.find((option) => option.value === areaId)?.label ?? title;
+  return (
+    <>
+      <ToggleChip
+        label={label}
+        accessibilityLabel={`${title}: ${label}`}
+        hasOptions
+        isSelected={areaId !== undefined}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <OptionSheet
+          title={title}
+          options={options}
+          selectedValue={areaId}
+          onSelect={onChange}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import { Fragment, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useGuideIndex } from '../../hooks/useGuideIndex';
+import { useLocalization } from '../../i18n/LocalizationProvider';
+import { isBoatLeg } from '../../lib/plan/legs';
+import type { PlanContent, PlanStop } from '../../lib/plan/schema';
+import { computeTimeline } from '../../lib/plan/timeline';
+import { useRootNavigation } from '../../navigation/useRootNavigation';
+import { spacing } from '../../theme/tokens';
+import { AppText } from '../../ui/AppText';
+import { ContentCard } from '../../ui/ContentCard';
+import { IconLabel } from '../../ui/IconLabel';
+import { DepartureRow } from './DepartureRow';
+import { describeLeg } from './describeLeg';
+import { StopSummary } from './StopSummary';
+import { TimelineRow } from './TimelineRow';
+
+/** A read-only day: stops with times and notes, and the legs between them. A listed stop opens its place. */
+export function PlanTimeline({ plan }: { plan: PlanContent }): ReactElement {
+  const localization = useLocalization();
+  const { visits } = computeTimeline(plan);
+  return (
+    <View>
+      <DepartureRow plan={plan} />
+      {plan.stops.map((stop, index) => {
+        const origin = plan.stops[index - 1];
+        return (
+          <Fragment key={stop.id}>
+            {origin && (
+              <TimelineRow>
+                <View style={styles.leg}>
+                  <IconLabel {...describeLeg(stop, isBoatLeg(origin, stop), plan.mode, localization)} />
+                </View>
+              </TimelineRow>
+            )}
+            <TimelineRow stop={{ index, arrivalMinutes: visits[index]!.arrivalMinutes }}>
+              <StopCard stop={stop} />
+            </TimelineRow>
+          </Fragment>
+        );
+      })}
+    </View>
+  );
+}
+
+function StopCard({ stop }: { stop: PlanStop }): ReactElement {
+  const { t, formatDuration } = useLocalization();
+  const navigation = useRootNavigation();
+  const place = useGuideIndex().placesById.get(stop.placeId);
+  const duration = formatDuration(stop.visitMinutes);
+  return (
+    <ContentCard onPress={place && (() => navigation.push('PlaceDetail', { placeId: place.id }))} style={styles.card}>
+      <StopSummary stop={stop}>
+        <AppText variant="caption" color="textSecondary">
+          {place ? `${t(`category.${place.category}`)} · ${duration}` : duration}
+        </AppText>
+      </StopSummary>
+      {stop.note.trim() !== '' && <IconLabel icon="notes" label={stop.note} />}
+    </ContentCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  leg: { paddingHorizontal: spacing.sm, paddingVertical: 10 },
+  card: { gap: spacing.sm, padding: spacing.sm },
+});

@@ -1,0 +1,2 @@
+export type GuideClient = object;
+export type GuideFileStore = object;

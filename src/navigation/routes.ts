@@ -1,0 +1,39 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { Category } from '../lib/guide/schema';
+
+export type ExploreStackParams = {
+  Home: undefined;
+  CategoryList: { category: Category };
+  Search: undefined;
+  ItineraryList: undefined;
+};
+
+export type TabParams = {
+  Explore: NavigatorScreenParams<ExploreStackParams> | undefined;
+  Map: { placeId?: string; category?: Category } | undefined;
+  Plans: undefined;
+  Events: undefined;
+  Settings: undefined;
+};
+
+export type RootStackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  PlaceDetail: { placeId: string };
+  DriverCard: { placeId: string };
+  PracticalGuide: undefined;
+  ItineraryDetail: { itineraryId: string };
+  PlanEditor: { planId: string };
+  AddStop: { planId: string };
+  Today: { planId: string };
+  ImportPlan: undefined;
+  /** `text` is a plan link, or a message that contains one. */
+  SharedPlan: { text: string };
+  Sources: undefined;
+  Privacy: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<RootStackParams, Name>;
+
+export type RootNavigation = NativeStackNavigationProp<RootStackParams>;

@@ -1,0 +1,3 @@
+import type { GuideFileStore } from '../../lib/guide/updateServices';
+
+export const deviceGuideFileStore: GuideFileStore = {};

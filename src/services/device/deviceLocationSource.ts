@@ -1,0 +1,3 @@
+import type { LocationSource } from '../locationSource';
+
+export const deviceLocationSource: LocationSource = {};

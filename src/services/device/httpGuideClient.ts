@@ -1,0 +1,5 @@
+import type { GuideClient } from '../../lib/guide/updateServices';
+
+export function createHttpGuideClient(_guideBaseUrl: string | undefined): GuideClient {
+  return {};
+}

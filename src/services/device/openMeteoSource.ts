@@ -1,0 +1,5 @@
+import type { WeatherSource } from '../../lib/weather/weatherSource';
+
+export function createOpenMeteoSource(): WeatherSource {
+  return {};
+}
