@@ -16,6 +16,7 @@ const LAYERS = [
 ];
 
 const FEATURES = [
+  'home',
   'places',
   'itineraries',
   'plans',
