@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Category } from '../lib/guide/schema';
+import type { PlanStop } from '../lib/plan/schema';
 
 export type ExploreStackParams = {
   Home: undefined;
@@ -21,7 +22,8 @@ export type TabParams = {
 export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   PlaceDetail: { placeId: string };
-  DriverCard: { placeId: string };
+  /** `placeSnapshot` is shown when the guide no longer lists the place. */
+  DriverCard: { placeId: string; placeSnapshot?: PlanStop['placeSnapshot'] };
   PracticalGuide: undefined;
   ItineraryDetail: { itineraryId: string };
   PlanEditor: { planId: string };
