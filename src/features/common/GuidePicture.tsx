@@ -13,10 +13,12 @@ type Props = {
   photos: readonly { key: string }[] | undefined;
   size: PictureSize;
   style?: StyleProp<ViewStyle>;
+  /** Called with the key of a picture that failed to load. */
+  onError?: (key: string) => void;
 };
 
 /** A decorative picture from the install or, online, from the media storage; otherwise a placeholder. */
-export const GuidePicture = memo(function GuidePicture({ photos = [], size, style }: Props): ReactElement {
+export const GuidePicture = memo(function GuidePicture({ photos = [], size, style, onError }: Props): ReactElement {
   const { colors } = useTheme();
   const { bundledGuide, guideBaseUrl } = useServices();
   const isOffline = useIsOffline();
@@ -38,7 +40,10 @@ export const GuidePicture = memo(function GuidePicture({ photos = [], size, styl
         <Image
           source={findSource(key)}
           recyclingKey={key}
-          onError={() => setFailedKeys((keys) => [...keys, key])}
+          onError={() => {
+            setFailedKeys((keys) => [...keys, key]);
+            onError?.(key);
+          }}
           style={StyleSheet.absoluteFill}
         />
       )}
