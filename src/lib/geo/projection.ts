@@ -20,15 +20,28 @@ export function projectCoordinates({ lat, lon }: Coordinates): Point {
   };
 }
 
+/** The inverse of `projectCoordinates`. */
+export function unprojectPoint({ x, y }: Point): Coordinates {
+  return {
+    lat: REGION_BOUNDS.north - y / METERS_PER_DEGREE,
+    lon: REGION_BOUNDS.west + x / (METERS_PER_DEGREE * LONGITUDE_SCALE),
+  };
+}
+
 /** Returns the viewport of `size` that centres the non-empty `positions`, `padding` points from each edge. */
-export function fitViewport(positions: readonly Coordinates[], size: Size, padding: number): Viewport {
+export function fitViewport(
+  positions: readonly Coordinates[],
+  size: Size,
+  padding: number,
+  minMetersPerPoint = MIN_SPAN_METERS / size.width,
+): Viewport {
   const points = positions.map(projectCoordinates);
   const [left, right] = getRange(points.map((point) => point.x));
   const [top, bottom] = getRange(points.map((point) => point.y));
   const metersPerPoint = Math.max(
     (right - left) / (size.width - 2 * padding),
     (bottom - top) / (size.height - 2 * padding),
-    MIN_SPAN_METERS / size.width,
+    minMetersPerPoint,
   );
   const origin = {
     x: (left + right - size.width * metersPerPoint) / 2,
