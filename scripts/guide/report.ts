@@ -63,6 +63,6 @@ function formatList(label: string, items: readonly string[]): string {
   return items.length === 0 ? `${label}: 0` : `${label}: ${items.length}\n  ${items.join(', ')}`;
 }
 
-function formatMegabytes(byteCount: number): string {
+export function formatMegabytes(byteCount: number): string {
   return `${(byteCount / 1_000_000).toFixed(2)} MB`;
 }
