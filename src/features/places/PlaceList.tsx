@@ -1,0 +1,69 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { memo, type ReactElement, type Ref } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { useLocalization } from '../../i18n/LocalizationProvider';
+import type { Place } from '../../lib/guide/schema';
+import { useRootNavigation } from '../../navigation/useRootNavigation';
+import { spacing } from '../../theme/tokens';
+import { useScrollContentStyle } from '../../ui/useScrollContentStyle';
+import { PlaceRow } from '../common/PlaceRow';
+import { FacilitySummary } from './FacilitySummary';
+import { FavouriteButton } from './FavouriteButton';
+
+type Props = Pick<
+  FlashListProps<Place>,
+  'ListHeaderComponent' | 'ListFooterComponent' | 'ListEmptyComponent' | 'onScroll'
+> & {
+  places: readonly Place[];
+  /** Names each place's category, for a list that mixes them. */
+  showsCategory?: boolean;
+  ref?: Ref<FlashListRef<Place>>;
+};
+
+/** A virtualised list of places that open Place Detail. */
+export function PlaceList({ places, showsCategory = false, ...listProps }: Props): ReactElement {
+  const contentStyle = useScrollContentStyle();
+  return (
+    <FlashList
+      {...listProps}
+      data={places}
+      keyExtractor={(place) => place.id}
+      renderItem={({ item }) => <PlaceListItem place={item} showsCategory={showsCategory} />}
+      // Otherwise the list scrolls to follow a row that a new query or filter has moved.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={contentStyle}
+    />
+  );
+}
+
+type ItemProps = { place: Place; showsCategory: boolean };
+
+const PlaceListItem = memo(function PlaceListItem({ place, showsCategory }: ItemProps): ReactElement {
+  const { t } = useLocalization();
+  const navigation = useRootNavigation();
+
+  function openPlace(): void {
+    Keyboard.dismiss();
+    navigation.navigate('PlaceDetail', { placeId: place.id });
+  }
+
+  return (
+    <View style={styles.item}>
+      <PlaceRow
+        place={place}
+        detail={showsCategory ? t(`category.${place.category}`) : undefined}
+        trailing={<FavouriteButton place={place} />}
+        onPress={openPlace}
+      >
+        <FacilitySummary facilities={place.facilities} />
+      </PlaceRow>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  item: { paddingBottom: spacing.sm },
+});
