@@ -30,6 +30,11 @@ const DATE_LOCALES = { en: enGB, de, tr, ru, 'zh-Hans': zhCN };
 
 const i18n = new I18n(catalogues, { defaultLocale: 'en', enableFallback: true });
 i18n.pluralization.register('ru', createPluralizer({ pluralizer: getRussianPluralCategory }));
+// The default replaces one placeholder at a time, and so also expands a "%{name}" that a user typed into a value.
+i18n.interpolate = (_i18n, message, values) =>
+  message.replace(/%\{(\w+)\}/g, (placeholder, name: string) =>
+    String(values[name] ?? i18n.missingPlaceholder(i18n, placeholder, message, values)),
+  );
 
 export function createLocalization(language: Language): Localization {
   const t: Localization['t'] = (key, values) => i18n.t(key, { ...values, locale: language });
