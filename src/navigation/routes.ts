@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Category } from '../lib/guide/schema';
+import type { Category, Event, PracticalTopic } from '../lib/guide/schema';
 import type { PlanStop } from '../lib/plan/schema';
 
 export type ExploreStackParams = {
@@ -15,7 +15,7 @@ export type TabParams = {
   Explore: NavigatorScreenParams<ExploreStackParams> | undefined;
   Map: { placeId?: string; category?: Category } | undefined;
   Plans: undefined;
-  Events: undefined;
+  Events: { kind?: Event['kind'] } | undefined;
   Settings: undefined;
 };
 
@@ -24,7 +24,7 @@ export type RootStackParams = {
   PlaceDetail: { placeId: string };
   /** `placeSnapshot` is shown when the guide no longer lists the place. */
   DriverCard: { placeId: string; placeSnapshot?: PlanStop['placeSnapshot'] };
-  PracticalGuide: undefined;
+  PracticalGuide: { section?: PracticalTopic['section'] } | undefined;
   ItineraryDetail: { itineraryId: string };
   PlanEditor: { planId: string };
   AddStop: { planId: string };
