@@ -1,37 +1,29 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
-import { LanguageSheet } from '../features/common/LanguageSheet';
+import { NextEvents } from '../features/events/NextEvents';
+import { FavouritesSection } from '../features/home/FavouritesSection';
+import { HomeHero } from '../features/home/HomeHero';
+import { HomeLayout } from '../features/home/HomeLayout';
 import { HomeTiles } from '../features/home/HomeTiles';
+import { PlanDayCard } from '../features/home/PlanDayCard';
+import { SearchEntry } from '../features/home/SearchEntry';
 import { DraftList } from '../features/plans/DraftList';
+import { PracticalLinks } from '../features/practical/PracticalLinks';
 import { TodayCard } from '../features/today/TodayCard';
-import { useLocalization } from '../i18n/LocalizationProvider';
-import { openItineraryList, openTab, useRootNavigation } from '../navigation/useRootNavigation';
-import { ActionButton } from '../ui/ActionButton';
-import { IconButton } from '../ui/IconButton';
-import { ScreenLayout } from '../ui/ScreenLayout';
-import { ScreenScrollView } from '../ui/ScreenScrollView';
+import { WeatherStrip } from '../features/weather/WeatherStrip';
 
 export function HomeScreen(): ReactElement {
-  const { t } = useLocalization();
-  const navigation = useRootNavigation();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
-    <ScreenLayout
-      title={t('home.title')}
-      actions={<IconButton icon="language" label={t('common.language')} onPress={() => setIsSheetOpen(true)} />}
-    >
-      <ScreenScrollView>
-        <ActionButton
-          variant="tonal"
-          label={t('home.search')}
-          onPress={() => openTab(navigation, { screen: 'Explore', params: { screen: 'Search' } })}
-        />
-        <TodayCard />
-        <DraftList />
-        <ActionButton label={t('home.planYourDay')} onPress={() => openItineraryList(navigation)} />
-        <HomeTiles />
-      </ScreenScrollView>
-      {isSheetOpen && <LanguageSheet onClose={() => setIsSheetOpen(false)} />}
-    </ScreenLayout>
+    <HomeLayout hero={<HomeHero />}>
+      <SearchEntry />
+      <TodayCard />
+      <DraftList />
+      <WeatherStrip />
+      <PlanDayCard />
+      <HomeTiles />
+      <NextEvents />
+      <FavouritesSection />
+      <PracticalLinks />
+    </HomeLayout>
   );
 }

@@ -1,9 +1,10 @@
+import { isEventOnDate } from '../events/eventDates';
 import type { GuideIndex } from '../guide/guideIndex';
-import type { Event, Place } from '../guide/schema';
+import type { Category, Event, Place } from '../guide/schema';
 import { isBoatLeg } from '../plan/legs';
 import type { PlanContent } from '../plan/schema';
 import { computeTimeline } from '../plan/timeline';
-import { addCalendarDays, type CalendarDate, getWeekday } from '../time/calendarDate';
+import { addCalendarDays, type CalendarDate } from '../time/calendarDate';
 import { MINUTES_PER_DAY } from '../time/clockTime';
 import {
   findClosingMinutes,
@@ -16,6 +17,7 @@ import { computeReturnTrip } from './returnTrip';
 import { computePlanDaylight, type Daylight } from './sunset';
 
 const LONG_WALK_MINUTES = 60;
+const DAYLIGHT_CATEGORIES: readonly Category[] = ['beach', 'bay', 'ancientSite'];
 
 /** A finding about one stop. Times are timeline minutes. */
 export type PlanCheck = { stopId: string } & (
@@ -103,9 +105,8 @@ function checkPlace(
   return isAfterDark ? { kind: 'afterDark', stopId, sunsetMinutes: daylight.sunsetMinutes } : undefined;
 }
 
-/** The guide files museums under ancient sites and has no indoor flag, so the English name identifies them. */
-function needsDaylight({ category, name }: Place): boolean {
-  return category === 'beach' || category === 'bay' || (category === 'ancientSite' && !/\bmuseum\b/i.test(name.en));
+function needsDaylight({ category, isIndoor }: Place): boolean {
+  return DAYLIGHT_CATEGORIES.includes(category) && !isIndoor;
 }
 
 /** Uses the plan date's daylight for a stop on the next day too: it changes by under 2 minutes a day. */
@@ -123,8 +124,4 @@ function checkEvent(event: Event, stops: DatedStop[], guideIndex: GuideIndex): P
   if (event.kind !== 'market' || !areaId) return undefined;
   const stop = stops.find(({ place, visitDate }) => place?.areaId === areaId && isEventOnDate(event, visitDate));
   return stop && { kind: 'market', stopId: stop.stopId, event, areaId };
-}
-
-function isEventOnDate({ startDate, endDate, weekday }: Event, date: CalendarDate): boolean {
-  return startDate <= date && date <= endDate && (weekday === undefined || weekday === getWeekday(date));
 }
