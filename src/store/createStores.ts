@@ -2,6 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import { serializeWrites } from '../lib/storage/keyValueStorage';
 import type { Services } from '../services/types';
+import { createDelaysStore, type DelaysState } from './delaysStore';
 import { createDraftsStore, type DraftsState } from './draftsStore';
 import { createFavouritesStore, type FavouritesState } from './favouritesStore';
 import { createGuideStore, type GuideState } from './guideStore';
@@ -16,6 +17,7 @@ export type StoreStates = {
   guide: GuideState;
   plans: PlansState;
   drafts: DraftsState;
+  delays: DelaysState;
 };
 
 export type Stores = { [Name in keyof StoreStates]: StoreApi<StoreStates[Name]> };
@@ -33,6 +35,7 @@ export function createStores(services: Services): Stores {
     guide: createGuideStore({ ...services, storage }),
     plans,
     drafts: createDraftsStore(storage, plans),
+    delays: createDelaysStore(storage, reportWriteError),
   };
 }
 
@@ -41,6 +44,7 @@ export async function loadStores(stores: Stores): Promise<void> {
   await Promise.all([
     stores.settings.getState().load(),
     stores.favourites.getState().load(),
+    stores.delays.getState().load(),
     stores.guide.getState().load(),
   ]);
   void stores.plans.getState().load();

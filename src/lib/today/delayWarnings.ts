@@ -1,0 +1,25 @@
+import { findNewWarnings, findPlanChecks, type PlanCheck } from '../checks/planChecks';
+import type { GuideIndex } from '../guide/guideIndex';
+import type { ClockTime } from '../time/clockTime';
+import type { DatedPlan } from './delays';
+
+export type DelayWarning = PlanCheck | { kind: 'lateReturn'; returnTime: ClockTime };
+
+/** Returns the warnings that `delayedPlan` has and `plan` does not. */
+export function findDelayWarnings(plan: DatedPlan, delayedPlan: DatedPlan, guideIndex: GuideIndex): DelayWarning[] {
+  const newWarnings = findNewWarnings(plan, delayedPlan, guideIndex);
+  const checks = newWarnings.filter((warning) => warning.kind !== 'lateReturn').filter(isAboutVisit);
+  const { returnTime } = plan;
+  // applyDelays removes a return time that is before the delayed start.
+  const isReturnLate = !delayedPlan.returnTime || newWarnings.some((warning) => warning.kind === 'lateReturn');
+  return returnTime && isReturnLate ? [...checks, { kind: 'lateReturn', returnTime }] : checks;
+}
+
+export function findVisitChecks(delayedPlan: DatedPlan, guideIndex: GuideIndex): PlanCheck[] {
+  return findPlanChecks(delayedPlan, guideIndex).filter(isAboutVisit);
+}
+
+/** A delay adds minutes to a leg but no distance, so a delayed plan's `longWalk` checks are not valid. */
+function isAboutVisit(check: PlanCheck): boolean {
+  return check.kind !== 'longWalk';
+}
