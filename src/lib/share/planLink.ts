@@ -6,14 +6,23 @@ import { decodePlanPayload, encodePlanPayload, isWithinLinkLimits } from './plan
 export const MAX_LINK_BYTES = 8192;
 /** A longer text is not searched for a link. The longest shared message is less than half of it. */
 export const MAX_MESSAGE_LENGTH = 65_536;
+/**
+ * The capacity of a version 25 QR code at error correction level L. Its 117 modules are still over 2 pt wide on a
+ * 320 pt screen; a denser code is hard for a camera to resolve.
+ */
+export const MAX_QR_CODE_BYTES = 1273;
 
 const APP_LINK_PREFIX = 'meltem://plan/';
 
 /**
  * Captures the payload of either link form. A payload is a JSON array that starts with a digit, so its base64url
- * starts with "Wz" and never ends in "-" or "_": those are punctuation after the link.
+ * starts with "Wz" and never ends in "-" or "_": those are punctuation after the link. Some chat apps add a tracking
+ * query before the fragment.
  */
-const LINK_PATTERN = /(?:[Mm]eltem:\/\/plan\/|\/plan\/?#)(Wz[\w-]*[A-Za-z0-9])/g;
+const LINK_PATTERN = /(?:[Mm]eltem:\/\/plan\/|\/plan\/?(?:\?[^\s#]{0,512})?#)(Wz[\w-]*[A-Za-z0-9])/g;
+
+/** Matches the address of either link form, whatever its payload. */
+const PLAN_URL_PATTERN = /^(?:meltem:\/\/plan(?:[/?#]|$)|https?:\/\/[^?#]+\/plan\/?(?:[?#]|$))/i;
 
 /** Control characters and lone surrogates, each of which JSON may write as 6 bytes. */
 const JSON_ESCAPED_CODE_POINT = /^[\u0000-\u001f\ud800-\udfff]$/;
@@ -71,11 +80,24 @@ export function parsePlanLink(text: string): SharedPlan | null {
   return payload && fitsLink(APP_LINK_PREFIX + payload) ? decodePlanPayload(payload) : null;
 }
 
-function fitsLink(url: string): boolean {
-  return new TextEncoder().encode(url).length <= MAX_LINK_BYTES;
+/** Returns true when `url` is addressed to a plan, even if its payload cannot be read. */
+export function isPlanUrl(url: string): boolean {
+  return PLAN_URL_PATTERN.test(url);
 }
 
-function hasNote(stop: PlanStop): boolean {
+export function fitsQrCode(url: string): boolean {
+  return countBytes(url) <= MAX_QR_CODE_BYTES;
+}
+
+function fitsLink(url: string): boolean {
+  return countBytes(url) <= MAX_LINK_BYTES;
+}
+
+function countBytes(text: string): number {
+  return new TextEncoder().encode(text).length;
+}
+
+export function hasNote(stop: PlanStop): boolean {
   return stop.note !== '';
 }
 
