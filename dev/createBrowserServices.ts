@@ -24,6 +24,8 @@ declare global {
 
 /** Returns fakes for the three hosts and for the modules that a browser lacks. Plans are kept in localStorage. */
 export function createBrowserServices(conditions: ConditionsStore): Services {
+  // A multiline input grows with its text on a phone.
+  document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');
   window.setConditions = conditions.setState;
   conditions.setState(window.initialConditions ?? {});
   return {

@@ -20,6 +20,8 @@ import { OpenSheetCountContext } from './SheetHost';
 type Props = PropsWithChildren<{
   title: string;
   message?: string;
+  /** False for content with vertical gestures of its own, such as a picker wheel. */
+  isDraggable?: boolean;
   /** Must unmount the sheet. Called on a swipe down, the backdrop, the close button and Android's back button. */
   onClose: () => void;
 }>;
@@ -41,7 +43,7 @@ export function SheetSection({ children }: PropsWithChildren): ReactElement {
   return <View style={styles.section}>{children}</View>;
 }
 
-function HostedSheet({ title, message, onClose, children }: Props): ReactElement {
+function HostedSheet({ title, message, isDraggable = true, onClose, children }: Props): ReactElement {
   const { colors } = useTheme();
   const { t } = useLocalization();
   const insets = useSafeAreaInsets();
@@ -75,6 +77,7 @@ function HostedSheet({ title, message, onClose, children }: Props): ReactElement
         accessibilityRole={null}
         accessibilityLabel={null}
         enablePanDownToClose
+        enableContentPanningGesture={isDraggable}
         onClose={onClose}
         topInset={insets.top + spacing.xl}
         backdropComponent={SheetBackdrop}

@@ -5,13 +5,12 @@ import { getLandPath } from '../../lib/geo/coastline';
 import type { Viewport } from '../../lib/geo/projection';
 import { useTheme } from '../../theme/ThemeProvider';
 
-const SHALLOWS_WIDTH = 7;
-
-type Props = PropsWithChildren<{ viewport: Viewport }>;
+type Props = PropsWithChildren<{ viewport: Viewport; shallowsWidth?: number }>;
 
 /** The bundled coastline. The children are SVG elements in viewport points. */
 export function CoastlineDrawing({
   viewport: { width, height, origin, metersPerPoint },
+  shallowsWidth = 7,
   children,
 }: Props): ReactElement {
   const { colors } = useTheme();
@@ -23,7 +22,7 @@ export function CoastlineDrawing({
           d={getLandPath()}
           fill="none"
           stroke={colors.shallows}
-          strokeWidth={SHALLOWS_WIDTH * metersPerPoint}
+          strokeWidth={shallowsWidth * metersPerPoint}
           strokeLinejoin="round"
         />
         <Path d={getLandPath()} fill={colors.land} />

@@ -25,7 +25,7 @@ export function TimelineRow({ stop, children }: Props): ReactElement {
           <View style={styles.marker}>
             <AppText
               variant="time"
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={1.15}
               aria-label={t('timeline.arrival', { number: stop.index + 1, time })}
               style={styles.time}
             >
@@ -43,7 +43,7 @@ export function TimelineRow({ stop, children }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.xs },
-  rail: { width: 56, marginLeft: -spacing.sm, alignItems: 'center' },
+  rail: { width: 52, alignItems: 'center' },
   marker: { alignItems: 'center', gap: spacing.xs, paddingTop: spacing.sm, paddingBottom: 6 },
   time: { textAlign: 'center' },
   line: { flex: 1, width: 2, borderRadius: radii.pill },

@@ -4,7 +4,7 @@ import { createPlaceSnapshot, createStop } from './createPlan';
 import { computeLeg, EMPTY_LEG, isBoatLeg, replaceLeg } from './legs';
 import type { Plan, PlanStop } from './schema';
 
-export function isPlanFull(plan: Plan): boolean {
+export function isPlanFull(plan: Pick<Plan, 'stops'>): boolean {
   return plan.stops.length >= MAX_STOP_COUNT;
 }
 
