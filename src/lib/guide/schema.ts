@@ -141,6 +141,8 @@ export const placeSchema = v.strictObject({
   ),
   website: v.optional(webUrlSchema),
   isBoatOnly: v.optional(v.boolean()),
+  /** True when a visit needs no daylight, as in a museum. */
+  isIndoor: v.optional(v.boolean()),
   defaultVisitMinutes: v.optional(visitMinutesSchema),
   openingHours: v.optional(openingHoursSchema),
   sourceIds: v.optional(v.array(idSchema)),

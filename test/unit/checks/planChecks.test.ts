@@ -51,10 +51,8 @@ describe('darkness', () => {
     expect(findKinds(createVisit('marina', '21:30'))).toEqual([]);
   });
 
-  test('a museum gets none', () => {
-    expect(findKinds(createVisit('theatre', '21:30'), withPlace('theatre', { name: { en: 'Arts Museum' } }))).toEqual(
-      [],
-    );
+  test('an indoor site gets none', () => {
+    expect(findKinds(createVisit('theatre', '21:30'), withPlace('theatre', { isIndoor: true }))).toEqual([]);
   });
 
   test('a site that opens at night gets none', () => {
