@@ -16,7 +16,7 @@ guidance:
       de: >-
         2024 fuhr der Bus 2-45 ab Bodrum stündlich von 7 bis 22 Uhr, der Bus 2-37 ab Turgutreis und Yalıkavak alle 90 Minuten bis 19 Uhr. Beide halten wenige Schritte landeinwärts vom Hafen. Das Auto lassen Sie auf dem Parkplatz am Dorfeingang und gehen zu Fuß hinunter.
       tr: >-
-        2024’te 2-45 hattı Bodrum’dan 07.00–22.00 arasında saat başı, 2-37 hattı ise Turgutreis ve Yalıkavak’tan 19.00’a kadar 90 dakikada bir çalışıyordu. İkisi de limana kısa bir yürüyüş mesafesinde durur. Araçla gelenler köy girişindeki otoparka park edip sahile yürür.
+        2024’te 2-45 hattı Bodrum’dan 07:00–22:00 arasında saat başı, 2-37 hattı ise Turgutreis ve Yalıkavak’tan 19:00’a kadar 90 dakikada bir çalışıyordu. İkisi de limana kısa bir yürüyüş mesafesinde durur. Araçla gelenler köy girişindeki otoparka park edip sahile yürür.
       ru: >-
         В 2024 году автобус 2-45 ходил из Бодрума каждый час с 07:00 до 22:00, а автобус 2-37 — из Тургутрейса и Ялыкавака каждые 90 минут до 19:00. Оба останавливаются в нескольких минутах ходьбы от гавани. Машину оставляют на парковке у въезда в деревню и спускаются пешком.
       zh-Hans: >-

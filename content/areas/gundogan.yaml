@@ -16,7 +16,7 @@ guidance:
       de: >-
         Der Minibus ab Bodrum braucht für rund 25 km 25–30 Minuten. Mit dem Auto kommen Sie über die Straße von Torba oder von Yalıkavak. 2024 fuhr außerdem der Bus 2-37 bis 19 Uhr alle 90 Minuten nach Yalıkavak und Göltürkbükü.
       tr: >-
-        Bodrum’dan dolmuş, yaklaşık 25 km’lik yolu 25–30 dakikada alır. Araçla Torba ya da Yalıkavak yolundan gelebilirsiniz. 2024’te 2-37 hattı da 19.00’a kadar 90 dakikada bir Yalıkavak ve Göltürkbükü’ne gidiyordu.
+        Bodrum’dan dolmuş, yaklaşık 25 km’lik yolu 25–30 dakikada alır. Araçla Torba ya da Yalıkavak yolundan gelebilirsiniz. 2024’te 2-37 hattı da 19:00’a kadar 90 dakikada bir Yalıkavak ve Göltürkbükü’ne gidiyordu.
       ru: >-
         Маршрутка из Бодрума проходит около 25 км за 25–30 минут. На машине можно ехать через Торбу или через Ялыкавак. В 2024 году в Ялыкавак и Гёльтюркбюкю также ходил автобус 2-37, каждые 90 минут до 19:00.
       zh-Hans: >-

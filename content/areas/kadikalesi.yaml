@@ -16,7 +16,7 @@ guidance:
       de: >-
         Kadıkalesi liegt 4 km nördlich von Turgutreis und 23 km von Bodrum. Der Bus 2-37 folgt dieser Küste zwischen Turgutreis und Gümüşlük; 2024 fuhr er von 7:30 bis 19:00 Uhr alle 90 Minuten. Fragen Sie den Fahrer, wo Sie zum Strand aussteigen.
       tr: >-
-        Kadıkalesi, Turgutreis’in 4 km kuzeyinde, Bodrum’a 23 km uzaklıktadır. 2-37 hattı Turgutreis ile Gümüşlük arasında bu kıyıyı izler; 2024’te 07.30–19.00 arasında 90 dakikada bir çalışıyordu. Plaj için nerede ineceğinizi şoföre sorun.
+        Kadıkalesi, Turgutreis’in 4 km kuzeyinde, Bodrum’a 23 km uzaklıktadır. 2-37 hattı Turgutreis ile Gümüşlük arasında bu kıyıyı izler; 2024’te 07:30–19:00 arasında 90 dakikada bir çalışıyordu. Plaj için nerede ineceğinizi şoföre sorun.
       ru: >-
         Кадыкалеси находится в 4 км к северу от Тургутрейса и в 23 км от Бодрума. Вдоль этого берега между Тургутрейсом и Гюмюшлюком идёт автобус 2-37; в 2024 году он ходил каждые 90 минут с 07:30 до 19:00. Спросите у водителя, где выйти к пляжу.
       zh-Hans: >-

@@ -16,7 +16,7 @@ guidance:
       de: >-
         Minibusse schaffen die 20 km ab Bodrum in etwa einer halben Stunde; der Ort hat einen eigenen Busbahnhof. 2024 fuhr der Bus 2-37 von 7:30 bis 19:00 Uhr alle 90 Minuten an der Küste entlang nach Gümüşlük, Yalıkavak und Göltürkbükü.
       tr: >-
-        Dolmuşlar Bodrum’dan 20 km’lik yolu yaklaşık yarım saatte alır; beldenin kendi otogarı vardır. 2024’te 2-37 hattı, 07.30–19.00 arasında 90 dakikada bir sahil boyunca Gümüşlük, Yalıkavak ve Göltürkbükü’ne gidiyordu.
+        Dolmuşlar Bodrum’dan 20 km’lik yolu yaklaşık yarım saatte alır; beldenin kendi otogarı vardır. 2024’te 2-37 hattı, 07:30–19:00 arasında 90 dakikada bir sahil boyunca Gümüşlük, Yalıkavak ve Göltürkbükü’ne gidiyordu.
       ru: >-
         Маршрутки проходят 20 км от Бодрума примерно за полчаса; в городе есть своя автостанция. В 2024 году автобус 2-37 ходил отсюда вдоль побережья в Гюмюшлюк, Ялыкавак и Гёльтюркбюкю каждые 90 минут с 07:30 до 19:00.
       zh-Hans: >-

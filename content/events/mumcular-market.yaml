@@ -11,7 +11,7 @@ description:
   de: >-
     Vom frühen Morgen an ziehen sich Lebensmittel- und Kleiderstände durch die Straßen des Orts im Hinterland; um 13 Uhr sind die meisten abgebaut.
   tr: >-
-    İç kesimdeki bu beldenin sokaklarına sabah erkenden yiyecek ve giysi tezgâhları kurulur; çoğu 13.00’te toplanmış olur.
+    İç kesimdeki bu beldenin sokaklarına sabah erkenden yiyecek ve giysi tezgâhları kurulur; çoğu 13:00’te toplanmış olur.
   ru: >-
     С раннего утра улицы этого городка вдали от моря занимают прилавки с продуктами и одеждой; к 13:00 большинство уже сворачивается.
   zh-Hans: >-

@@ -7,15 +7,15 @@ title:
   zh-Hans: 图尔克布库集市
 description:
   en: >-
-    The day comes from one undated list, so ask locally before making a special trip.
+    Confirm the day locally before making a special trip.
   de: >-
-    Der Wochentag stammt aus einer einzigen undatierten Liste; fragen Sie vor Ort nach, bevor Sie eigens hinfahren.
+    Lassen Sie sich den Wochentag vor Ort bestätigen, bevor Sie eigens hinfahren.
   tr: >-
-    Pazarın kurulduğu gün tarihsiz tek bir listeye dayanıyor; özel olarak gidecekseniz önce çevreye sorun.
+    Özel olarak gidecekseniz pazarın gününü önce çevreye sorun.
   ru: >-
-    День недели указан лишь в одном списке без даты, поэтому уточните на месте, прежде чем ехать специально.
+    Прежде чем ехать специально, уточните день на месте.
   zh-Hans: >-
-    集市日期仅见于一份未注明日期的列表，专程前往之前请先向当地人确认。
+    专程前往之前，请先向当地人确认开市日。
 startDate: 2027-01-01
 endDate: 2027-12-31
 weekday: monday

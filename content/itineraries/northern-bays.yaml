@@ -9,7 +9,7 @@ description:
   en: >-
     The north coast in one day, from quiet Torba to the superyachts of Yalıkavak. Swim under the pines at Paradise Bay, bringing your own water, then sit down to fish by the shore at Orkide. After a coffee on the jetties of Türkbükü there is time for a long stop on the wide beach at Gündoğan. The roads wind around each headland, so the drives take longer than the map suggests.
   de: >-
-    Die Nordküste an einem Tag, vom ruhigen Torba bis zu den Superjachten von Yalıkavak. Baden Sie unter den Kiefern der Paradiesbucht (Trinkwasser mitbringen) und essen Sie danach im Orkide Fisch am Ufer. Nach einem Kaffee auf den Stegen von Türkbükü bleibt Zeit für eine lange Pause am breiten Strand von Gündoğan. Die Straßen winden sich um jede Landzunge, daher dauern die Fahrten länger, als die Karte vermuten lässt.
+    Die Nordküste an einem Tag, vom ruhigen Torba bis zu den Superyachten von Yalıkavak. Baden Sie unter den Kiefern der Paradiesbucht (Trinkwasser mitbringen) und essen Sie danach im Orkide Fisch am Ufer. Nach einem Kaffee auf den Stegen von Türkbükü bleibt Zeit für eine lange Pause am breiten Strand von Gündoğan. Die Straßen winden sich um jede Landzunge, daher dauern die Fahrten länger, als die Karte vermuten lässt.
   tr: >-
     Sakin Torba’dan Yalıkavak’ın süper yatlarına, bir günde kuzey kıyısı. Suyunuzu yanınıza alıp Cennet Koyu’nda çamların altında yüzün, ardından Orkide’de deniz kenarında balık yiyin. Türkbükü’nün iskelelerinde bir kahveden sonra Gündoğan’ın geniş plajında uzun bir molaya vakit kalır. Yollar her burnu dolandığı için yolculuk haritada göründüğünden uzun sürer.
   ru: >-

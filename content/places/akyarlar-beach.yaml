@@ -36,7 +36,7 @@ guidance:
       tr: >-
         Tepelerden inen sert rüzgârlar çoğunlukla karadan denize eser; şişme yatak ve botlarla dikkatli olun, rüzgâr sörfünü deneyimlilere bırakın. Plaj kalabalık olabilir; Hüseyin Burnu Feneri’nin altında da bir kumsal vardır.
       ru: >-
-        Сильные ветры спускаются с холмов и чаще всего дуют в сторону моря, поэтому будьте осторожны с надувными матрасами, а виндсёрфинг оставьте опытным. На пляже бывает тесно; ещё один песчаный берег есть под маяком Хюсейин-Бурну.
+        Сильные ветры спускаются с холмов и чаще всего дуют в сторону моря, поэтому будьте осторожны с надувными матрасами, а виндсёрфинг оставьте опытным. На пляже бывает тесно; ещё один песчаный берег есть под маяком Хюсейн-Бурну.
       zh-Hans: >-
         强风从山上吹下，多半由陆地吹向海面，使用充气浮具时务必小心，帆板只适合有经验者。海滩有时很拥挤，侯赛因角灯塔下方还有一片沙滩。
     sourceIds: [peninsula-guide-akyarlar]

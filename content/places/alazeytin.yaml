@@ -9,7 +9,7 @@ name:
   en: Alazeytin Ruins
   de: Ruinen von Alazeytin
   tr: Alazeytin Kalıntıları
-  ru: Руины Алазейтин
+  ru: Руины крепости Алазейтин
   zh-Hans: 阿拉泽伊廷遗址
 aliases: [Alazeytin Kalesi, Syangela]
 description:

@@ -14,7 +14,7 @@ name:
 aliases: [Akvaryum]
 description:
   en: >-
-    This cove on the headland between Bitez and Gümbet is named for its very clear turquoise water. No road reaches it, so it suits walkers and day-boat passengers, for whom it is often the first swim of the trip. The name is also loosely used for Adaboğazı, the strait just to the south.
+    This cove on the headland between Bitez and Gümbet is named for its very clear turquoise water. No road reaches it, so it is left to walkers and day-boat passengers, for whom it is often the first swim of the trip. The name is also loosely used for Adaboğazı, the strait just to the south.
   de: >-
     Die Bucht an der Landzunge zwischen Bitez und Gümbet verdankt ihren Namen dem sehr klaren, türkisfarbenen Wasser. Keine Straße führt hin; sie ist ein Ziel für Wanderer und für Ausflugsboote, die hier oft den ersten Badestopp einlegen. Ungenau wird auch die Meerenge Adaboğazı gleich südlich so genannt.
   tr: >-

@@ -14,15 +14,15 @@ name:
 aliases: [Aspartos]
 description:
   en: >-
-    A conical hill topped by a ruined lookout castle rises above this former pirate shelter, which Turks know from the folk song Çökertme. Today yachts and day boats anchor here. The castle is best seen from below: the climb is a hard hour and may not be permitted.
+    A conical hill topped by a ruined lookout castle rises above this former pirate shelter, which Turks know from the folk song Çökertme. Today yachts and day boats anchor here. Stay at sea level, as climbing the hill is reported to be forbidden.
   de: >-
-    Über diesem einstigen Piratenunterschlupf, den man in der Türkei aus dem Volkslied Çökertme kennt, erhebt sich ein Kegelberg mit der Ruine einer Wachburg. Heute ankern hier Yachten und Ausflugsboote. Die Burg betrachten Sie am besten von unten: Der Aufstieg dauert eine anstrengende Stunde und ist möglicherweise nicht erlaubt.
+    Über diesem einstigen Piratenunterschlupf, den man in der Türkei aus dem Volkslied Çökertme kennt, erhebt sich ein Kegelberg mit der Ruine einer Wachburg. Heute ankern hier Yachten und Ausflugsboote. Bleiben Sie am Ufer, denn der Aufstieg soll verboten sein.
   tr: >-
-    Çökertme türküsünde adı geçen bu eski korsan sığınağının üzerinde, doruğunda gözetleme kalesi kalıntıları bulunan koni biçimli bir tepe yükselir. Bugün koyda yatlar ve günlük tekneler demirler. Kaleyi aşağıdan izlemek en iyisidir: tırmanış zorludur, bir saat sürer ve izin verilmiyor olabilir.
+    Çökertme türküsünde adı geçen bu eski korsan sığınağının üzerinde, doruğunda gözetleme kalesi kalıntıları bulunan koni biçimli bir tepe yükselir. Bugün koyda yatlar ve günlük tekneler demirler. Tepeye çıkmanın yasak olduğu bildirildiğinden kıyıda kalın.
   ru: >-
-    Над бывшим пиратским убежищем, которое в Турции знают по народной песне «Чёкертме», поднимается конический холм с руинами сторожевой крепости. Сегодня здесь бросают якорь яхты и прогулочные лодки. Крепость лучше рассматривать снизу: подъём тяжёлый, занимает час и может быть запрещён.
+    Над бывшим пиратским убежищем, которое в Турции знают по народной песне «Чёкертме», поднимается конический холм с руинами сторожевой крепости. Сегодня здесь бросают якорь яхты и прогулочные лодки. Оставайтесь у воды: подниматься на холм, по имеющимся сведениям, запрещено.
   zh-Hans: >-
-    这里曾是海盗的藏身处，土耳其人因民歌《Çökertme》而熟知它；湾上耸立着一座锥形山，山顶有瞭望城堡的遗迹。如今游艇和一日游船在此停泊。城堡最好在山下观赏：登山要艰难地走一小时，而且可能不被允许。
+    这里曾是海盗的藏身处，土耳其人因民歌《Çökertme》而熟知它；湾上耸立着一座锥形山，山顶有瞭望城堡的遗迹。如今游艇和一日游船在此停泊。据称此山禁止攀登，请留在海边。
 sourceIds: [sail-friend-aspat, yatkiralama-aspat, bodrumurlaub-aspat]
 lastChecked: 2027-01-11
 pictures: [aspat-bay]

@@ -13,15 +13,15 @@ name:
   zh-Hans: Barbarossa
 description:
   en: >-
-    The open-air restaurant of the Caresse resort serves Greek and Mediterranean seafood, from sea bass carpaccio to prawn linguine. It is Michelin-listed but informal, with an outdoor kitchen, lounge music and yachts moored in view.
+    The open-air restaurant of the Caresse resort serves Greek and Mediterranean seafood, from sea bass carpaccio to prawn linguine. The mood is informal, with an outdoor kitchen, lounge music and yachts moored in view.
   de: >-
-    Das Freiluftrestaurant des Resorts Caresse serviert griechisch-mediterrane Fischküche, vom Wolfsbarsch-Carpaccio bis zu Linguine mit Garnelen. Es steht im Guide Michelin, bleibt aber zwanglos, mit Außenküche, Loungemusik und Blick auf ankernde Jachten.
+    Das Freiluftrestaurant des Resorts Caresse serviert griechisch-mediterrane Fischküche, vom Wolfsbarsch-Carpaccio bis zu Linguine mit Garnelen. Es geht zwanglos zu, mit Außenküche, Loungemusik und Blick auf ankernde Yachten.
   tr: >-
-    Caresse otelinin açık hava restoranı, levrek carpaccio’dan karidesli linguine’ye Yunan ve Akdeniz usulü deniz ürünleri sunuyor. Michelin Rehberi’nde yer alsa da havası rahat: açık mutfak, lounge müzik ve karşıda demirli yatlar.
+    Caresse otelinin açık hava restoranı, levrek carpaccio’dan karidesli linguine’ye Yunan ve Akdeniz usulü deniz ürünleri sunuyor. Havası rahat: açık mutfak, lounge müzik ve karşıda demirli yatlar.
   ru: >-
-    Ресторан под открытым небом при отеле Caresse подаёт морепродукты по-гречески и по-средиземноморски, от карпаччо из сибаса до лингвини с креветками. Он входит в гид Michelin, но обстановка неформальная: уличная кухня, лаунж-музыка и вид на яхты.
+    Ресторан под открытым небом при отеле Caresse подаёт морепродукты по-гречески и по-средиземноморски, от карпаччо из сибаса до лингвини с креветками. Обстановка неформальная: уличная кухня, лаунж-музыка и вид на яхты.
   zh-Hans: >-
-    Caresse 度假酒店的露天餐厅，供应希腊和地中海风味海鲜，从海鲈鱼薄片到鲜虾扁意面都有。虽入选米其林指南，气氛却很随意，有户外厨房和休闲音乐，可看到停泊的游艇。
+    Caresse 度假酒店的露天餐厅，供应希腊和地中海风味海鲜，从海鲈鱼薄片到鲜虾扁意面都有。气氛很随意，有户外厨房和休闲音乐，可看到停泊的游艇。
 sourceIds: [michelin-barbarossa]
 lastChecked: 2027-01-11
 pictures: [restaurant-seafront]

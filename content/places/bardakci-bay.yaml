@@ -14,15 +14,15 @@ name:
 aliases: [Salmakis, Salmacis, Bardakçı Beach]
 description:
   en: >-
-    The first cove west of Bodrum harbour is ringed by hotels and villas, and suits anyone who wants a swim close to town. Myth places the spring of the nymph Salmacis here, where she and Hermaphroditus were joined in one body. Much later, the singer Zeki Müren made the bay popular.
+    The first cove west of Bodrum harbour is ringed by hotels and villas, and handy for a swim close to town. Myth places the spring of the nymph Salmacis here, where she and Hermaphroditus were joined in one body. Much later, the singer Zeki Müren made the bay popular.
   de: >-
-    Die erste Bucht westlich des Hafens von Bodrum ist von Hotels und Villen umgeben und passt zu allen, die stadtnah baden möchten. Der Mythos verortet hier die Quelle der Nymphe Salmakis, in der sie mit Hermaphroditos zu einem Körper verschmolz. Viel später machte der Sänger Zeki Müren die Bucht beliebt.
+    Die erste Bucht westlich des Hafens von Bodrum ist von Hotels und Villen umgeben und praktisch für ein Bad in Stadtnähe. Der Mythos verortet hier die Quelle der Nymphe Salmakis, in der sie mit Hermaphroditos zu einem Körper verschmolz. Viel später machte der Sänger Zeki Müren die Bucht beliebt.
   tr: >-
     Bodrum limanının batısındaki ilk koy, otel ve villalarla çevrilidir; merkeze yakın yüzmek isteyenlere uygundur. Söylenceye göre su perisi Salmakis’in, Hermaphroditos ile tek bedende birleştiği pınar buradadır. Koyu çok sonraları Zeki Müren ünlendirmiştir.
   ru: >-
     Первая бухта к западу от гавани Бодрума окружена отелями и виллами и подойдёт тем, кто хочет искупаться рядом с городом. По мифу, здесь бил источник нимфы Салмакиды, в котором она слилась в одно тело с Гермафродитом. Много позже бухту прославил певец Зеки Мюрен.
   zh-Hans: >-
-    这是博德鲁姆港以西的第一处海湾，四周环绕着酒店和别墅，适合想在城区附近游泳的人。神话中，水泽仙女萨尔玛西斯的泉水就在这里，她在泉中与赫马佛洛狄忒斯合为一体。很久以后，歌唱家泽基·米伦让这片海湾出了名。
+    这是博德鲁姆港以西的第一处海湾，四周环绕着酒店和别墅，适合想在城区附近游泳的人。神话中，水泽仙女萨尔玛西斯的泉水就在这里，她在泉中与赫马佛洛狄忒斯合为一体。很久以后，歌唱家泽基·穆伦让这片海湾出了名。
 sourceIds: [bodruminfo-bardakci, tuseta-peninsula]
 lastChecked: 2027-01-11
 pictures: [bardakci-bay]
@@ -48,7 +48,7 @@ guidance:
       de: >-
         Etwa von Mai bis Oktober pendeln kleine Boote in 15–20 Minuten vom Hafen an der Burg, je nach Nachfrage bis 21 oder 22 Uhr. Im Winter fahren sie nicht. Sie können auch den Minibus nehmen oder aus der Stadt zu Fuß gehen.
       tr: >-
-        Yaklaşık mayıstan ekime kadar küçük tekneler kale limanından 15–20 dakikada yolcu taşır; seferler talebe göre 21.00 veya 22.00’ye kadar sürer. Kışın çalışmazlar. Merkezden dolmuşla ya da yürüyerek de gelebilirsiniz.
+        Yaklaşık mayıstan ekime kadar küçük tekneler kale limanından 15–20 dakikada yolcu taşır; seferler talebe göre 21:00 veya 22:00’ye kadar sürer. Kışın çalışmazlar. Merkezden dolmuşla ya da yürüyerek de gelebilirsiniz.
       ru: >-
         Примерно с мая по октябрь из гавани у замка ходят небольшие лодки: 15–20 минут в пути, до 21:00 или 22:00 в зависимости от спроса. Зимой их нет. Из города можно также доехать на маршрутке или дойти пешком.
       zh-Hans: >-

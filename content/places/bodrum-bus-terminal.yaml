@@ -14,16 +14,16 @@ name:
 aliases: [Otogar]
 description:
   en: >-
-    Long-distance coaches use this terminal at the Torba junction, outside Bodrum town. Most peninsula minibuses leave from the old station in the centre (Merkez Garaj) instead. Older guides confuse the two, so check which one your ticket names.
+    Long-distance coaches use this terminal at the Torba junction, outside Bodrum town. Most peninsula minibuses leave from the central minibus station (Merkez Garaj) instead. Local buses link the two.
   de: >-
-    Fernbusse nutzen dieses Terminal an der Kreuzung Torba außerhalb von Bodrum. Die meisten Minibusse der Halbinsel fahren dagegen am alten Busbahnhof im Zentrum (Merkez Garaj) ab. Ältere Reiseführer unterscheiden die beiden nicht; prüfen Sie, welcher auf Ihrem Ticket steht.
+    Fernbusse nutzen dieses Terminal an der Kreuzung Torba außerhalb von Bodrum. Die meisten Minibusse der Halbinsel fahren dagegen an der zentralen Minibusstation (Merkez Garaj) ab. Linienbusse verbinden die beiden.
   tr: >-
-    Şehirlerarası otobüsler, Bodrum merkezin dışında, Torba kavşağındaki bu terminali kullanır. Yarımada dolmuşlarının çoğu ise merkezdeki eski garajdan (Merkez Garaj) kalkar. Eski rehberler ikisini ayırmadığı için biletinizde hangisinin yazdığına bakın.
+    Şehirlerarası otobüsler, Bodrum merkezin dışında, Torba kavşağındaki bu terminali kullanır. Yarımada dolmuşlarının çoğu ise Merkez Garaj’dan kalkar. İkisi arasında şehir içi otobüsler çalışır.
   ru: >-
-    Междугородние автобусы приходят на этот вокзал у развязки Торба, за пределами Бодрума. Большинство долмушей по полуострову отправляется со старой станции в центре (Merkez Garaj). Старые путеводители их не различают, поэтому проверьте, какая указана в билете.
+    Междугородние автобусы приходят на этот вокзал у развязки Торба, за пределами Бодрума. Большинство маршруток по полуострову отправляется с центральной станции (Merkez Garaj). Между ними ходят местные автобусы.
   zh-Hans: >-
-    长途巴士使用这座位于博德鲁姆城外托尔巴路口的车站。半岛上的小巴则大多从市中心的老车站（Merkez Garaj）发车。较早的指南不区分这两处，请核对车票上写的是哪一个。
-sourceIds: [yerini-ayir-transport, timeturk-bus-station]
+    长途巴士使用这座位于博德鲁姆城外托尔巴路口的车站。半岛上的小巴则大多从中心小巴站（Merkez Garaj）发车。两站之间有公交车往来。
+sourceIds: [yerini-ayir-transport, timeturk-bus-station, wikivoyage-gumusluk]
 lastChecked: 2027-01-11
 pictures: [service-bus-terminal]
 defaultVisitMinutes: 20

@@ -23,15 +23,15 @@ aliases:
   ]
 description:
   en: >-
-    The Knights of St John raised this fortress between two bays in the 15th century, partly from the stones of the Mausoleum, and its five towers are named after their nations. Since the 1960s it has housed the Museum of Underwater Archaeology, with the Uluburun shipwreck, a wreck laden with glass and the hall of the Carian princess. Allow at least two hours and expect many steps and ramps, with shaded courtyards to rest in.
+    The Knights of St John raised this fortress between two bays in the 15th century, partly from the stones of the Mausoleum, and the French, English and German towers still recall their homelands. Since the 1960s it has housed the Museum of Underwater Archaeology, with the Uluburun shipwreck, a wreck laden with glass and the hall of the Carian princess. Allow at least two hours and expect many steps and ramps, with shaded courtyards to rest in.
   de: >-
-    Die Johanniter errichteten diese Festung im 15. Jahrhundert zwischen zwei Buchten, teils aus Steinen des Mausoleums; die fünf Türme sind nach ihren Nationen benannt. Seit den 1960er-Jahren beherbergt sie das Museum für Unterwasserarchäologie mit dem Schiff von Uluburun, einem mit Glas beladenen Wrack und dem Saal der karischen Prinzessin. Planen Sie mindestens zwei Stunden ein und rechnen Sie mit vielen Stufen und Rampen; schattige Höfe bieten Gelegenheit zur Rast.
+    Die Johanniter errichteten diese Festung im 15. Jahrhundert zwischen zwei Buchten, teils aus Steinen des Mausoleums; der Französische, der Englische und der Deutsche Turm erinnern an ihre Herkunft. Seit den 1960er-Jahren beherbergt sie das Museum für Unterwasserarchäologie mit dem Schiff von Uluburun, einem mit Glas beladenen Wrack und dem Saal der karischen Prinzessin. Planen Sie mindestens zwei Stunden ein und rechnen Sie mit vielen Stufen und Rampen; schattige Höfe bieten Gelegenheit zur Rast.
   tr: >-
-    Saint Jean Şövalyeleri iki koy arasındaki bu kaleyi 15. yüzyılda, kısmen Mozole’nin taşlarıyla inşa etti; beş kulesi şövalyelerin uluslarının adını taşır. 1960’lardan beri Uluburun batığını, cam batığını ve Karyalı Prenses salonunu barındıran Sualtı Arkeoloji Müzesi buradadır. En az iki saat ayırın; basamak ve rampa çoktur, gölgeli avlularda soluklanabilirsiniz.
+    Saint Jean Şövalyeleri iki koy arasındaki bu kaleyi 15. yüzyılda, kısmen Mozole’nin taşlarıyla inşa etti; Fransız, İngiliz ve Alman kuleleri şövalyelerin yurtlarını hatırlatır. 1960’lardan beri Uluburun batığını, cam batığını ve Karyalı Prenses salonunu barındıran Sualtı Arkeoloji Müzesi buradadır. En az iki saat ayırın; basamak ve rampa çoktur, gölgeli avlularda soluklanabilirsiniz.
   ru: >-
-    Рыцари-иоанниты возвели эту крепость между двумя бухтами в XV веке, отчасти из камней Мавзолея; пять её башен названы по их странам. С 1960-х годов здесь работает Музей подводной археологии с Улубурунским кораблём, затонувшим судном с грузом стекла и залом карийской принцессы. Отведите не меньше двух часов: ступеней и пандусов много, а передохнуть можно в тенистых дворах.
+    Рыцари-иоанниты возвели эту крепость между двумя бухтами в XV веке, отчасти из камней Мавзолея; Французская, Английская и Немецкая башни напоминают о том, откуда они были родом. С 1960-х годов здесь работает Музей подводной археологии с Улубурунским кораблём, затонувшим судном с грузом стекла и залом карийской принцессы. Отведите не меньше двух часов: ступеней и пандусов много, а передохнуть можно в тенистых дворах.
   zh-Hans: >-
-    15世纪，圣约翰骑士团在两个海湾之间建起这座要塞，部分石料取自摩索拉斯陵墓，五座塔楼以骑士们的国家命名。20世纪60年代起，这里成为水下考古博物馆，可以看到乌鲁布伦沉船、满载玻璃的沉船和卡里亚公主展厅。请至少留出两小时；台阶和坡道很多，可在阴凉的庭院里歇脚。
+    15世纪，圣约翰骑士团在两个海湾之间建起这座要塞，部分石料取自摩索拉斯陵墓，法国塔、英国塔和德国塔的名字至今让人想起骑士们的故乡。20世纪60年代起，这里成为水下考古博物馆，可以看到乌鲁布伦沉船、满载玻璃的沉船和卡里亚公主展厅。请至少留出两小时；台阶和坡道很多，可在阴凉的庭院里歇脚。
 sourceIds: [travelshelper-castle, sunsearch-castle, turcja-underwater-museum, lets-travel-castle, ktb-bodrum-museums]
 lastChecked: 2027-01-11
 pictures: [bodrum-castle]
@@ -85,13 +85,13 @@ guidance:
   - kind: transport
     text:
       en: >-
-        The castle stands on the harbour in the town centre, about ten minutes’ walk from the minibus station by the market. Paid parking is a short walk away.
+        The castle stands on the harbour in the town centre, about ten minutes’ walk from the central minibus station by the market. Paid parking is a short walk away.
       de: >-
-        Die Burg steht am Hafen im Stadtzentrum, etwa zehn Gehminuten von der Minibusstation am Markt. Gebührenpflichtige Parkplätze liegen wenige Schritte entfernt.
+        Die Burg steht am Hafen im Stadtzentrum, etwa zehn Gehminuten von der zentralen Minibusstation am Markt. Gebührenpflichtige Parkplätze liegen wenige Schritte entfernt.
       tr: >-
-        Kale, kent merkezinde limanın yanındadır; pazarın yanındaki dolmuş garajından yürüyerek yaklaşık on dakika sürer. Kısa bir yürüyüş mesafesinde ücretli otopark vardır.
+        Kale, kent merkezinde limanın yanındadır; pazarın yanındaki Merkez Garaj’dan yürüyerek yaklaşık on dakika sürer. Kısa bir yürüyüş mesafesinde ücretli otopark vardır.
       ru: >-
-        Замок стоит у гавани в центре города, примерно в десяти минутах ходьбы от станции маршруток у рынка. Неподалёку есть платные парковки.
+        Замок стоит у гавани в центре города, примерно в десяти минутах ходьбы от центральной станции маршруток у рынка. Неподалёку есть платные парковки.
       zh-Hans: >-
-        城堡位于市中心港口旁，从市场边的小巴站步行约十分钟。步行不远处有收费停车场。
+        城堡位于市中心港口旁，从市场边的中心小巴站步行约十分钟。步行不远处有收费停车场。
     sourceIds: [travelshelper-castle, enjoy-bodrum-bus]

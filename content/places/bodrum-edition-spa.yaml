@@ -7,7 +7,7 @@ coordinateSource: >-
 coordinateLicense: unlicensed
 name:
   en: The Spa at The Bodrum EDITION
-  de: Spa im The Bodrum EDITION
+  de: Spa im Hotel The Bodrum EDITION
   tr: The Bodrum EDITION Spa
   ru: Спа отеля The Bodrum EDITION
   zh-Hans: The Bodrum EDITION 水疗中心
@@ -15,7 +15,7 @@ description:
   en: >-
     A large hotel spa with a full Turkish hamam, on the terraces between The Bodrum EDITION’s rooms and its beach. The gym has a Pilates reformer.
   de: >-
-    Ein großes Hotelspa mit vollständigem türkischem Hamam, auf den Terrassen zwischen den Zimmern und dem Strand des The Bodrum EDITION. Im Fitnessraum steht ein Pilates-Reformer.
+    Ein großes Hotelspa mit vollständigem türkischem Hamam, auf den Terrassen zwischen den Zimmern und dem Strand des Hotels The Bodrum EDITION. Im Fitnessraum steht ein Pilates-Reformer.
   tr: >-
     The Bodrum EDITION’ın odaları ile plajı arasındaki teraslarda, tam donanımlı Türk hamamı olan büyük bir otel spası. Spor salonunda reformer pilates aleti de var.
   ru: >-

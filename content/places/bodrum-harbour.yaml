@@ -20,9 +20,9 @@ description:
   tr: >-
     Kaleden marinaya kıvrılan ve 2020’de yenilenen rıhtım boyunca ahşap guletler ile gezi tekneleri sıralanır. Karaada, Orak Adası ve Akvaryum Koyu’na giden günübirlik turlar sabah kalkar. Bayramlarda tekneler erken dolar; saat 11:00’de limanda hiçbiri kalmayabilir.
   ru: >-
-    Деревянные гулеты и прогулочные суда выстроились вдоль обновлённой в 2020 году набережной, что дугой идёт от замка к марине. По утрам отсюда уходят экскурсии на Карааду, остров Орак и в бухту Аквариум. В праздники места разбирают рано, и к 11:00 все суда могут уже отплыть.
+    Деревянные гулеты и прогулочные суда выстроились вдоль обновлённой в 2020 году набережной, что дугой идёт от замка к марине. По утрам отсюда уходят экскурсии на острова Караада и Орак и в бухту Аквариум. В праздники места разбирают рано, и к 11:00 все суда могут уже отплыть.
   zh-Hans: >-
-    码头从城堡弯向游艇港，2020年经过翻修，沿岸停满木制古莱特帆船和观光船。前往卡拉岛、奥拉克岛和水族馆湾的一日游早上出发。节假日船位很早就满，到11点船可能已全部离港。
+    堤岸从城堡弯向游艇码头，2020年经过翻修，沿岸停满木制古莱特木帆船和观光船。前往卡拉岛、奥拉克岛和水族馆湾的一日游早上出发。节假日船位很早就满，到11点船可能已全部离港。
 sourceIds: [bodrum-info-bays, portseurope-bodrum, hurriyet-boat-trips]
 lastChecked: 2027-01-11
 pictures: [bodrum-harbour]
@@ -31,13 +31,13 @@ guidance:
   - kind: transport
     text:
       en: >-
-        The harbour is about ten minutes’ walk from the minibus station by the market. Some ferries leave from beside the castle and others from the cruise port beyond the town beach, so check which quay your ticket names.
+        The harbour is about ten minutes’ walk from the central minibus station by the market. Some ferries leave from beside the castle and others from the cruise port beyond the town beach, so check which quay your ticket names.
       de: >-
-        Vom Minibusbahnhof am Markt gehen Sie etwa zehn Minuten zum Hafen. Manche Fähren legen neben der Burg ab, andere am Kreuzfahrthafen hinter dem Stadtstrand; prüfen Sie, welcher Kai auf Ihrem Ticket steht.
+        Von der zentralen Minibusstation am Markt gehen Sie etwa zehn Minuten zum Hafen. Manche Fähren legen neben der Burg ab, andere am Kreuzfahrthafen hinter dem Stadtstrand; prüfen Sie, welcher Kai auf Ihrem Ticket steht.
       tr: >-
-        Liman, pazarın yanındaki dolmuş garajına yürüyerek yaklaşık on dakikadır. Feribotların kimi kalenin yanından, kimi şehir plajının ötesindeki kruvaziyer limanından kalkar; biletinizde hangi iskelenin yazdığına bakın.
+        Liman, pazarın yanındaki Merkez Garaj’a yürüyerek yaklaşık on dakikadır. Feribotların kimi kalenin yanından, kimi şehir plajının ötesindeki kruvaziyer limanından kalkar; biletinizde hangi iskelenin yazdığına bakın.
       ru: >-
-        От станции маршруток у рынка до гавани около десяти минут пешком. Одни паромы отходят от замка, другие — из круизного порта за городским пляжем, поэтому проверьте причал в билете.
+        От центральной станции маршруток у рынка до гавани около десяти минут пешком. Одни паромы отходят от замка, другие — из круизного порта за городским пляжем, поэтому проверьте причал в билете.
       zh-Hans: >-
-        从市场边的小巴站步行到港口约十分钟。渡轮有的从城堡旁出发，有的从市区海滩另一头的邮轮港出发，请核对船票上的码头。
+        从市场边的中心小巴站步行到港口约十分钟。渡轮有的从城堡旁出发，有的从市区海滩另一头的邮轮港出发，请核对船票上的码头。
     sourceIds: [enjoy-bodrum-bus, tezza-south-aegean, bodrum-info-bays]

@@ -13,15 +13,15 @@ name:
   zh-Hans: 博德鲁姆邮局
 description:
   en: >-
-    The town’s post office, signed PTT, faces the Maritime Museum on the main street down to the harbour. The location dates from a 2015 description.
+    The town’s post office, signed PTT, faces the Maritime Museum on the main street down to the harbour (as of 2015).
   de: >-
-    Das Postamt der Stadt, als PTT ausgeschildert, liegt dem Schifffahrtsmuseum gegenüber an der Hauptstraße zum Hafen. Die Ortsangabe stammt von 2015.
+    Das Postamt der Stadt, als PTT ausgeschildert, liegt dem Schifffahrtsmuseum gegenüber an der Hauptstraße zum Hafen (Stand 2015).
   tr: >-
-    Bodrum PTT’si, limana inen ana caddede Deniz Müzesi’nin karşısındadır. Konum bilgisi 2015 tarihlidir.
+    Bodrum PTT’si, limana inen ana caddede Deniz Müzesi’nin karşısındadır (2015 bilgisi).
   ru: >-
-    Городская почта с вывеской PTT стоит напротив Морского музея на главной улице, ведущей к гавани. Сведения о расположении относятся к 2015 году.
+    Городская почта с вывеской PTT стоит напротив Морского музея на главной улице, ведущей к гавани (по данным 2015 года).
   zh-Hans: >-
-    城里的邮局挂着 PTT 标志，位于通往港口的主街上，正对海事博物馆。位置信息来自2015年的记述。
+    城里的邮局挂着 PTT 标志，位于通往港口的主街上，正对海事博物馆（2015年信息）。
 sourceIds: [backtobodrum-maritime-museum]
 lastChecked: 2027-01-11
 pictures: [service-town-office]

@@ -14,9 +14,9 @@ name:
 aliases: [Kargı Bay, Kargı Koyu, Deve Plajı]
 description:
   en: >-
-    Kargı Bay, just west of Yahşi, is better known by the nickname it earned from camel rides on the sand. It is a regular call for excursion boats and suits visitors who want a lively beach rather than solitude.
+    Kargı Bay, just west of Yahşi, is better known by the nickname it earned from camel rides on the sand. Excursion boats call regularly, so expect a lively beach rather than solitude.
   de: >-
-    Die Bucht von Kargı gleich westlich von Yahşi kennt man eher unter dem Spitznamen, den ihr die Kamelritte im Sand eingebracht haben. Ausflugsboote legen hier regelmäßig an; sie passt zu allen, die eher Strandleben als Einsamkeit suchen.
+    Die Bucht von Kargı gleich westlich von Yahşi kennt man eher unter dem Spitznamen, den ihr die Kamelritte im Sand eingebracht haben. Ausflugsboote legen hier regelmäßig an; erwarten Sie also eher Strandleben als Einsamkeit.
   tr: >-
     Yahşi’nin hemen batısındaki Kargı Koyu, kumsaldaki deve gezintilerinden gelen Camel Beach adıyla daha çok tanınır. Gezi teknelerinin düzenli uğrak yeridir; tenhalık değil hareketli bir plaj arayanlara uygundur.
   ru: >-

@@ -22,7 +22,7 @@ description:
     Спа курорта Caresse на побережье между Гюмбетом и Битезом. Если вы живёте не здесь, узнайте о посещении по телефону отеля.
   zh-Hans: >-
     Caresse 度假酒店的水疗中心，位于古姆贝特与比泰兹之间的海岸。非住店客人请先致电酒店询问能否前往。
-sourceIds: [bodrum-otel-listings]
+sourceIds: [bodrum-otel-register, bodrum-otel-listings]
 lastChecked: 2027-01-11
 pictures: [wellness-indoor-pool]
 defaultVisitMinutes: 90

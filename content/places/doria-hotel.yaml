@@ -13,7 +13,7 @@ name:
   zh-Hans: Doria Hotel Bodrum
 description:
   en: >-
-    Five stars and 92 rooms in the Gündönümü quarter, on the Gümbet side of Bitez. In August 2026 it was listed well below the peninsula’s big-name resorts in price.
+    Five stars and 92 rooms in the Gündönümü quarter, on the Gümbet side of Bitez. Rooms cost far less than at the peninsula’s big-name resorts (2026).
   de: >-
     Fünf Sterne und 92 Zimmer im Viertel Gündönümü, auf der Gümbet zugewandten Seite von Bitez. Im August 2026 lag der Preis deutlich unter dem der namhaften Resorts der Halbinsel.
   tr: >-

@@ -13,15 +13,15 @@ name:
   zh-Hans: Ferhunde Meyhane
 description:
   en: >-
-    Dinner turns into a party at this Michelin-listed garden tavern near Yalıkavak, as a DJ or band takes over. Everyone has the same set menu of meze and grills to share, with drinks included. Reserve a table.
+    Dinner turns into a party at this garden tavern near Yalıkavak, as a DJ or band takes over. Everyone has the same set menu of meze and grills to share, with drinks included. Reserve a table.
   de: >-
-    In dieser von Michelin empfohlenen Gartentaverne bei Yalıkavak wird aus dem Abendessen ein Fest, sobald DJ oder Band übernehmen. Alle bekommen dasselbe Menü aus Meze und Gegrilltem zum Teilen, Getränke inklusive. Reservieren Sie einen Tisch.
+    In dieser Gartentaverne bei Yalıkavak wird aus dem Abendessen ein Fest, sobald DJ oder Band übernehmen. Alle bekommen dasselbe Menü aus Meze und Gegrilltem zum Teilen, Getränke inklusive. Reservieren Sie einen Tisch.
   tr: >-
-    Yalıkavak yakınındaki, Michelin Rehberi’nde yer alan bu bahçe meyhanesinde DJ ya da canlı müzik başlayınca yemek eğlenceye dönüşür. Herkese paylaşımlık meze ve ızgaralardan oluşan, içki dâhil aynı fiks menü gelir. Masa ayırtın.
+    Yalıkavak yakınındaki bu bahçe meyhanesinde DJ ya da canlı müzik başlayınca yemek eğlenceye dönüşür. Herkese paylaşımlık meze ve ızgaralardan oluşan, içki dâhil aynı fiks menü gelir. Masa ayırtın.
   ru: >-
-    В этой садовой таверне из гида Michelin близ Ялыкавака ужин переходит в вечеринку, когда начинают играть диджей или группа. Для всех одно сет-меню из мезе и блюд с гриля на компанию, напитки включены. Столик нужно бронировать.
+    В этой садовой таверне близ Ялыкавака ужин переходит в вечеринку, когда начинают играть диджей или группа. Для всех одно сет-меню из мезе и блюд с гриля на компанию, напитки включены. Столик нужно бронировать.
   zh-Hans: >-
-    这家花园酒馆位于亚勒卡瓦克附近，入选米其林指南，DJ 或乐队一登场，晚餐就变成了派对。只有一种套餐，包含供分享的前菜、烤肉和酒水。请提前订位。
+    这家花园酒馆位于亚勒卡瓦克附近，DJ 或乐队一登场，晚餐就变成了派对。只有一种套餐，包含供分享的前菜、烤肉和酒水。请提前订位。
 sourceIds: [michelin-ferhunde-meyhane]
 lastChecked: 2027-01-11
 pictures: [nightlife-meyhane]

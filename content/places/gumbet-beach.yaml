@@ -19,7 +19,7 @@ description:
   tr: >-
     Yarımadanın yazlık eğlence merkezi Gümbet’te bir kilometrelik kumsal baştan sona otel ve barlarla çevrilidir. Buraya sessizlik için değil, deniz paraşütü, su kayağı ve kalabalık için gelinir. Adını, burada yapılmış çok sayıdaki kubbeli sarnıçtan alır.
   ru: >-
-    Отели и бары тянутся вдоль всего километра песка в Гюмбете, главном месте летних вечеринок на полуострове. Сюда едут за парасейлингом, водными лыжами и компанией, а не за тишиной. Название курорту дали многочисленные купольные цистерны для воды.
+    Отели и бары тянутся вдоль всего километра песка в Гюмбете, главном месте летних вечеринок на полуострове. Сюда едут за парасейлингом, водными лыжами и компанией, а не за тишиной. Название курорту дали многочисленные водосборные цистерны с куполами.
   zh-Hans: >-
     古姆贝特是半岛夏季的派对胜地，一公里长的沙滩旁排满酒店和酒吧。来这里是为了水上拖伞、滑水和热闹，而不是清静。地名源于当地建有的许多圆顶蓄水池。
 sourceIds: [tuseta-peninsula, alaturka-gumbet, favorite-travel-gumbet]

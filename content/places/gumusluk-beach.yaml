@@ -14,11 +14,11 @@ name:
 aliases: [Gümüşlük Beach, Gümüşlük Plajı]
 description:
   en: >-
-    Where Gümüşlük’s row of fish restaurants ends, a small curved beach begins. It suits a slow day of swimming and meze, with Rabbit Island in view. The village stands on ancient Myndos, part of which lies under the bay, and its protected status has kept building in check.
+    Where Gümüşlük’s row of fish restaurants ends, a small curved beach begins. A slow day here goes by in swimming and meze, with Rabbit Island in view. The village stands on ancient Myndos, part of which lies under the bay, and its protected status has kept building in check.
   de: >-
-    Wo die Reihe der Fischrestaurants von Gümüşlük endet, beginnt ein kleiner, geschwungener Strand. Er passt zu einem gemächlichen Tag mit Baden und Meze, die Haseninsel im Blick. Das Dorf steht auf dem antiken Myndos, das teils unter der Bucht liegt; der Schutzstatus hat die Bebauung in Grenzen gehalten.
+    Wo die Reihe der Fischrestaurants von Gümüşlük endet, beginnt ein kleiner, geschwungener Strand. Hier vergeht ein gemächlicher Tag mit Baden und Meze, die Haseninsel im Blick. Das Dorf steht auf dem antiken Myndos, das teils unter der Bucht liegt; der Schutzstatus hat die Bebauung in Grenzen gehalten.
   tr: >-
-    Gümüşlük’te balık restoranlarının bittiği yerde küçük, kavisli bir plaj başlar. Tavşan Adası’na karşı denize girip meze yiyerek geçecek ağır bir gün için uygundur. Köy, bir bölümü koyun suları altında kalan antik Myndos’un üzerindedir; koruma statüsü yapılaşmayı sınırlamıştır.
+    Gümüşlük’te balık restoranlarının bittiği yerde küçük, kavisli bir plaj başlar. Tavşan Adası’na karşı denize girip meze yiyerek geçecek telaşsız bir gün için uygundur. Köy, bir bölümü koyun suları altında kalan antik Myndos’un üzerindedir; koruma statüsü yapılaşmayı sınırlamıştır.
   ru: >-
     Там, где в Гюмюшлюке кончается ряд рыбных ресторанов, начинается небольшой изогнутый пляж. Здесь хорошо провести неторопливый день с купанием и мезе, глядя на Кроличий остров. Деревня стоит на месте античного Минда, часть которого лежит на дне бухты, и охранный статус сдерживает застройку.
   zh-Hans: >-

@@ -13,15 +13,15 @@ name:
   zh-Hans: Hakkasan Bodrum
 description:
   en: >-
-    The Cantonese chain’s Bodrum branch sits in the open air over the water at the Mandarin Oriental. Lobster dim sum and honey-glazed sea bass are typical of the Michelin-listed menu. It is a place for a dressed-up evening, and tables need reserving.
+    The Cantonese chain’s Bodrum branch sits in the open air over the water at the Mandarin Oriental. Lobster dim sum and honey-glazed sea bass are typical of the menu. It is a place for a dressed-up evening, and tables need reserving.
   de: >-
-    Der Bodrumer Ableger der kantonesischen Kette liegt unter freiem Himmel über dem Wasser im Mandarin Oriental. Hummer-Dim-Sum und Wolfsbarsch mit Honigglasur sind typisch für die von Michelin empfohlene Karte. Ein Ort für einen eleganten Abend; reservieren Sie einen Tisch.
+    Der Bodrumer Ableger der kantonesischen Kette liegt unter freiem Himmel über dem Wasser im Mandarin Oriental. Hummer-Dim-Sum und Wolfsbarsch mit Honigglasur sind typisch für die Karte. Ein Ort für einen eleganten Abend; reservieren Sie einen Tisch.
   tr: >-
-    Kanton mutfağı zincirinin Bodrum şubesi, Mandarin Oriental’da suyun üzerinde, açık havada hizmet veriyor. Istakozlu dim sum ve bal soslu levrek, Michelin Rehberi’ndeki menünün tipik tabakları. Şık bir akşam için uygundur; masa ayırtmak gerekir.
+    Kanton mutfağı zincirinin Bodrum şubesi, Mandarin Oriental’da suyun üzerinde, açık havada hizmet veriyor. Istakozlu dim sum ve bal soslu levrek, menünün tipik tabakları. Şık bir akşam için uygundur; masa ayırtmak gerekir.
   ru: >-
-    Бодрумский филиал кантонской сети расположен под открытым небом над водой в отеле Mandarin Oriental. Для меню, отмеченного гидом Michelin, типичны димсамы с лобстером и сибас в медовой глазури. Это место для нарядного вечера, столик нужно бронировать.
+    Бодрумский филиал кантонской сети расположен под открытым небом над водой в отеле Mandarin Oriental. Для меню типичны димсамы с лобстером и сибас в медовой глазури. Сюда принято приходить нарядными, а столик нужно бронировать.
   zh-Hans: >-
-    这家粤菜连锁餐厅的博德鲁姆分店位于文华东方酒店，露天建在水上。餐厅入选米其林指南，代表菜有龙虾点心和蜜汁海鲈鱼。适合盛装赴约的夜晚，需提前订位。
+    这家粤菜连锁餐厅的博德鲁姆分店位于 Mandarin Oriental 酒店，露天建在水上。代表菜有龙虾点心和蜜汁海鲈鱼。适合盛装赴约的夜晚，需提前订位。
 sourceIds: [michelin-hakkasan-bodrum, sehir-kesif-listings]
 lastChecked: 2027-01-11
 pictures: [restaurant-seafront]
@@ -30,15 +30,15 @@ phone: '+90 252 311 26 49'
 website: https://hakkasan.com/bodrum/
 hoursText:
   en: >-
-    Daily 18:00–01:00, as listed in 2026.
+    Daily 18:00–01:00 in 2026. Hours can change with the season.
   de: >-
-    Täglich 18:00–01:00 Uhr, Stand 2026.
+    Täglich 18:00–01:00 Uhr, Stand 2026. Die Zeiten können sich mit der Saison ändern.
   tr: >-
-    Her gün 18:00–01:00 (2026 bilgisi).
+    Her gün 18:00–01:00 (2026 bilgisi). Saatler mevsime göre değişebilir.
   ru: >-
-    Ежедневно 18:00–01:00, по данным 2026 года.
+    Ежедневно 18:00–01:00, по данным 2026 года. Часы могут меняться по сезонам.
   zh-Hans: >-
-    每天 18:00–01:00（2026年信息）。
+    每天 18:00–01:00（2026年信息）。营业时间可能随季节调整。
 priceText:
   en: >-
     Michelin price band 4 of 4 in January 2027.

@@ -13,16 +13,16 @@ name:
   zh-Hans: Hillstone Hotel Spa
 description:
   en: >-
-    The spa of a hotel in the hills above Bodrum town, which also has an infinity pool with a wide view.
+    This spa belongs to a 96-room hotel in Yokuşbaşı, on the hill above Bodrum town. Ask ahead whether it takes outside guests.
   de: >-
-    Das Spa eines Hotels in den Hügeln über Bodrum, das auch einen Infinitypool mit weitem Ausblick hat.
+    Das Spa gehört zu einem Hotel mit 96 Zimmern in Yokuşbaşı, am Hang über Bodrum. Fragen Sie vorab, ob es auch Gästen von außerhalb offensteht.
   tr: >-
-    Bodrum merkezin üstündeki tepelerde, geniş manzaralı bir sonsuzluk havuzu da bulunan otelin spası.
+    Bodrum merkezin üstündeki Yokuşbaşı’nda, 96 odalı bir otelin spası. Dışarıdan misafir kabul edip etmediğini önceden sorun.
   ru: >-
-    Спа при отеле на холмах над Бодрумом, где есть и панорамный бассейн с широким видом.
+    Спа при отеле на 96 номеров в квартале Йокушбаши, на холме над Бодрумом. Заранее уточните, принимают ли здесь гостей не из отеля.
   zh-Hans: >-
-    博德鲁姆城区上方山丘上一家酒店的水疗中心，酒店还有视野开阔的无边泳池。
-sourceIds: [sehir-kesif-listings]
+    这家水疗中心属于一家有96间客房的酒店，位于博德鲁姆城区上方山坡的 Yokuşbaşı 街区。是否接待非住店客人，请事先询问。
+sourceIds: [bodrum-otel-register, sehir-kesif-listings]
 lastChecked: 2027-01-11
 pictures: [wellness-massage]
 defaultVisitMinutes: 90

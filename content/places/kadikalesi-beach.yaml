@@ -13,9 +13,9 @@ name:
   zh-Hans: 卡德卡莱西海滩
 description:
   en: >-
-    This small seaside village among citrus trees lies between Turgutreis and Gümüşlük, and suits those who find the larger resorts too busy. A few bars and restaurants serve the beach. The name means “Judge’s Castle”, after a judge who is said to have lived in the old fortress here.
+    This small seaside village among citrus trees lies between Turgutreis and Gümüşlük, a retreat for anyone who finds the larger resorts too busy. A few bars and restaurants serve the beach. The name means “Judge’s Castle”, after a judge who is said to have lived in the old fortress here.
   de: >-
-    Das kleine Küstendorf zwischen Zitrusbäumen liegt zwischen Turgutreis und Gümüşlük und passt zu allen, denen die größeren Ferienorte zu voll sind. Einige Bars und Restaurants versorgen den Strand. Der Name bedeutet „Burg des Richters“, nach einem Richter, der in der alten Festung gelebt haben soll.
+    Das kleine Küstendorf inmitten von Zitrusbäumen liegt zwischen Turgutreis und Gümüşlük, ein Rückzugsort für alle, denen die größeren Ferienorte zu voll sind. Einige Bars und Restaurants versorgen den Strand. Der Name bedeutet „Burg des Richters“, nach einem Richter, der in der alten Festung gelebt haben soll.
   tr: >-
     Narenciye ağaçları arasındaki bu küçük sahil köyü, Turgutreis ile Gümüşlük arasındadır ve büyük tatil beldelerini fazla kalabalık bulanlara uygundur. Plajda birkaç bar ve restoran hizmet verir. Adını, buradaki eski kalede yaşadığı söylenen bir kadıdan alır.
   ru: >-

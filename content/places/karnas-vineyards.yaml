@@ -13,15 +13,15 @@ name:
   zh-Hans: Karnas Vineyards
 description:
   en: >-
-    A family wine estate inland at Çömlekçi, with a terrace above the vines and a Michelin listing. The set menus draw on its own garden, olive oil and vine leaves. Ask to see the cellars, where you can buy bottles to take away.
+    A family wine estate inland at Çömlekçi, with a terrace above the vines. The set menus draw on its own garden, olive oil and vine leaves. Ask to see the cellars, where you can buy bottles to take away.
   de: >-
-    Ein Familienweingut im Hinterland bei Çömlekçi, mit Terrasse über den Reben und Eintrag im Guide Michelin. Die Menüs greifen auf den eigenen Garten, eigenes Olivenöl und eigene Weinblätter zurück. Fragen Sie nach einem Besuch im Keller, wo Sie auch Flaschen kaufen können.
+    Ein Familienweingut im Hinterland bei Çömlekçi, mit Terrasse über den Reben. Die Menüs greifen auf den eigenen Garten, eigenes Olivenöl und eigene Weinblätter zurück. Fragen Sie nach einem Besuch im Keller, wo Sie auch Flaschen kaufen können.
   tr: >-
-    İç kesimdeki Çömlekçi’de, bağlara bakan terasıyla Michelin Rehberi’ne girmiş bir aile bağı. Sabit menülerde kendi bahçesinin ürünleri, zeytinyağı ve asma yaprakları kullanılıyor. Şarap da satın alabileceğiniz mahzeni gezmek istediğinizi söyleyin.
+    İç kesimdeki Çömlekçi’de, bağlara bakan terası olan bir aile bağı. Sabit menülerde kendi bahçesinin ürünleri, zeytinyağı ve asma yaprakları kullanılıyor. Şarap da satın alabileceğiniz mahzeni gezmek istediğinizi söyleyin.
   ru: >-
-    Семейная винодельня в Чёмлекчи, вдали от побережья, с террасой над виноградником; входит в гид Michelin. Для сет-меню берут продукты из своего огорода, своё оливковое масло и виноградные листья. Попросите показать погреба, где можно купить вино с собой.
+    Семейная винодельня в Чёмлекчи, вдали от побережья, с террасой над виноградником. Для сет-меню берут продукты из своего огорода, своё оливковое масло и виноградные листья. Попросите показать погреба, где можно купить вино с собой.
   zh-Hans: >-
-    位于内陆 Çömlekçi 村的家族酒庄，露台俯瞰葡萄园，已入选米其林指南。套餐选用自家菜园的食材、橄榄油和葡萄叶。可以请店家带您参观酒窖，并在那里买酒带走。
+    位于内陆 Çömlekçi 村的家族酒庄，露台俯瞰葡萄园。套餐选用自家菜园的食材、橄榄油和葡萄叶。可以请店家带您参观酒窖，并在那里买酒带走。
 sourceIds: [michelin-karnas-vineyards]
 lastChecked: 2027-01-11
 pictures: [restaurant-vineyard]

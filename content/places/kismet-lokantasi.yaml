@@ -30,15 +30,15 @@ phone: '+90 252 319 00 96'
 website: https://www.kismetlokantasi.com/
 hoursText:
   en: >-
-    Monday to Saturday 09:00–18:00, as listed in 2026.
+    Monday to Saturday 09:00–18:00 in 2026. Hours can change with the season.
   de: >-
-    Montag bis Samstag 09:00–18:00 Uhr, Stand 2026.
+    Montag bis Samstag 09:00–18:00 Uhr, Stand 2026. Die Zeiten können sich mit der Saison ändern.
   tr: >-
-    Pazartesiden cumartesiye 09:00–18:00 (2026 bilgisi).
+    Pazartesiden cumartesiye 09:00–18:00 (2026 bilgisi). Saatler mevsime göre değişebilir.
   ru: >-
-    С понедельника по субботу 09:00–18:00, по данным 2026 года.
+    С понедельника по субботу 09:00–18:00, по данным 2026 года. Часы могут меняться по сезонам.
   zh-Hans: >-
-    周一至周六 09:00–18:00（2026年信息）。
+    周一至周六 09:00–18:00（2026年信息）。营业时间可能随季节调整。
 priceText:
   en: >-
     Michelin price band 1 of 4 in January 2027.

@@ -30,15 +30,15 @@ phone: '+90 252 311 31 35'
 website: https://www.editionhotels.com/bodrum/restaurants-and-bars/kitchen/
 hoursText:
   en: >-
-    Daily 19:00–00:00, as listed in 2026.
+    Daily 19:00–00:00 in 2026. Hours can change with the season.
   de: >-
-    Täglich 19:00–00:00 Uhr, Stand 2026.
+    Täglich 19:00–00:00 Uhr, Stand 2026. Die Zeiten können sich mit der Saison ändern.
   tr: >-
-    Her gün 19:00–00:00 (2026 bilgisi).
+    Her gün 19:00–00:00 (2026 bilgisi). Saatler mevsime göre değişebilir.
   ru: >-
-    Ежедневно 19:00–00:00, по данным 2026 года.
+    Ежедневно 19:00–00:00, по данным 2026 года. Часы могут меняться по сезонам.
   zh-Hans: >-
-    每天 19:00–00:00（2026年信息）。
+    每天 19:00–00:00（2026年信息）。营业时间可能随季节调整。
 priceText:
   en: >-
     Michelin price band 4 of 4 in January 2027.

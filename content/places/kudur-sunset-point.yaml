@@ -7,9 +7,9 @@ coordinateSource: >-
 coordinateLicense: unlicensed
 name:
   en: Küdür Sunset Point
-  de: Sonnenuntergangspunkt Küdür
+  de: Aussichtspunkt Küdür
   tr: Küdür Gün Batımı Noktası
-  ru: Закатная точка Кюдюр
+  ru: Закатная площадка на Кюдюре
   zh-Hans: 屈迪尔日落观景点
 aliases: [Küdür Yarımadası]
 description:
@@ -20,7 +20,7 @@ description:
   tr: >-
     Yalıkavak Marina’nın karşısındaki Küdür Yarımadası’nda, gün batımı için çıkılan düzenlenmemiş bir tepedir. Yamaçlarında kaya mezarları bulunan, kıyısında Akdeniz foklarının ürediği yarımada, kesin korunan doğal alan ve arkeolojik sittir. Ziyarete açık olduğu doğrulanmamıştır; mevcut yollardan ayrılmayın ve levhalara uyun.
   ru: >-
-    Это неофициальная точка для наблюдения за закатом на холме полуострова Кюдюр, через залив от марины Ялыкавака. Полуостров — строго охраняемый природный и археологический заповедник со скальными гробницами на склонах и тюленями-монахами, которые выводят потомство у берега. Доступ для посетителей не подтверждён, поэтому держитесь дорог и следуйте указаниям на табличках.
+    На этот необорудованный холм на полуострове Кюдюр, через залив от марины Ялыкавака, поднимаются смотреть закат. Полуостров — строго охраняемый природный и археологический заповедник со скальными гробницами на склонах и тюленями-монахами, которые выводят потомство у берега. Доступ для посетителей не подтверждён, поэтому держитесь дорог и следуйте указаниям на табличках.
   zh-Hans: >-
     这是屈迪尔半岛上一处非正式的山顶观日落地点，与亚勒卡瓦克游艇码头隔湾相望。半岛是受严格保护的自然保护区和考古遗址，山坡上有岩墓，沿岸有僧海豹繁殖。是否对公众开放未经确认，请只走现有道路并遵守告示。
 sourceIds: [wikipedia-kudur, sehir-kesif-listings]

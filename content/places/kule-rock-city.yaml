@@ -28,15 +28,15 @@ pictures: [nightlife-live-music]
 defaultVisitMinutes: 120
 hoursText:
   en: >-
-    Daily 14:00–05:00, as listed in 2026.
+    Daily 14:00–05:00 in 2026. Hours can change with the season.
   de: >-
-    Täglich 14:00–05:00 Uhr, Stand 2026.
+    Täglich 14:00–05:00 Uhr, Stand 2026. Die Zeiten können sich mit der Saison ändern.
   tr: >-
-    Her gün 14:00–05:00 (2026 bilgisi).
+    Her gün 14:00–05:00 (2026 bilgisi). Saatler mevsime göre değişebilir.
   ru: >-
-    Ежедневно 14:00–05:00, по данным 2026 года.
+    Ежедневно 14:00–05:00, по данным 2026 года. Часы могут меняться по сезонам.
   zh-Hans: >-
-    每天 14:00–05:00（2026年信息）。
+    每天 14:00–05:00（2026年信息）。营业时间可能随季节调整。
 openingHours:
   sourceId: sehir-kesif-listings
   periods:

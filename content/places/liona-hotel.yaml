@@ -13,16 +13,16 @@ name:
   zh-Hans: Liona Hotel
 description:
   en: >-
-    A simple three-star hotel in Gündoğan with 44 rooms, a courtyard and an outdoor pool, for travellers who want the north coast without resort prices.
+    A three-star hotel of 44 rooms in Gündoğan, for travellers who want the north coast without resort prices.
   de: >-
-    Ein schlichtes Drei-Sterne-Hotel in Gündoğan mit 44 Zimmern, Innenhof und Außenpool, für alle, die ohne Resortpreise an der Nordküste wohnen möchten.
+    Ein Drei-Sterne-Hotel mit 44 Zimmern in Gündoğan, für alle, die ohne Resortpreise an der Nordküste wohnen möchten.
   tr: >-
-    Gündoğan’da 44 odası, avlusu ve açık havuzu olan sade bir üç yıldızlı otel; kuzey kıyısında lüks otel fiyatı ödemeden kalmak isteyenler için.
+    Gündoğan’da 44 odalı, üç yıldızlı bir otel; kuzey kıyısında lüks otel fiyatı ödemeden kalmak isteyenler için.
   ru: >-
-    Простой трёхзвёздочный отель в Гюндогане с 44 номерами, двориком и открытым бассейном — для тех, кто хочет жить на северном берегу без цен дорогих курортов.
+    Трёхзвёздочный отель на 44 номера в Гюндогане — для тех, кто хочет жить на северном берегу без цен дорогих курортов.
   zh-Hans: >-
-    京多安一家简朴的三星级酒店，有44间客房、庭院和室外泳池，适合想住在北岸又不愿承担度假村价格的旅客。
-sourceIds: [bodrum-otel-register, sehir-kesif-listings, bodrum-otel-listings]
+    京多安一家有44间客房的三星级酒店，适合想住在北岸又不愿承担度假村价格的旅客。
+sourceIds: [bodrum-otel-register, bodrum-otel-listings]
 lastChecked: 2027-01-11
 pictures: [hotel-boutique-courtyard]
 defaultVisitMinutes: 60

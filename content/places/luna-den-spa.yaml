@@ -15,7 +15,7 @@ description:
   en: >-
     Massage is the speciality at this spa in The Sign Highlight Hotel near Yalıkavak, with Swedish, Balinese, deep-tissue and aromatherapy styles on the list. Bookings are taken by phone or WhatsApp.
   de: >-
-    Dieses Spa im The Sign Highlight Hotel bei Yalıkavak ist auf Massagen spezialisiert, darunter schwedische, balinesische, Tiefengewebs- und Aromamassage. Termine gibt es per Telefon oder WhatsApp.
+    Dieses Spa im Hotel The Sign Highlight bei Yalıkavak ist auf Massagen spezialisiert, darunter schwedische, balinesische, Tiefengewebs- und Aromamassage. Termine gibt es per Telefon oder WhatsApp.
   tr: >-
     Yalıkavak yakınındaki The Sign Highlight Hotel’de bulunan bu spa masajda uzmanlaşmıştır; İsveç, Bali, derin doku ve aromaterapi masajları yapılır. Randevu telefonla ya da WhatsApp’tan alınır.
   ru: >-

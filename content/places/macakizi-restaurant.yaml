@@ -13,9 +13,9 @@ name:
   zh-Hans: Maçakızı Restaurant
 description:
   en: >-
-    Aret Sahakyan reworks Aegean cooking at this one-star Michelin restaurant, on the hillside of the Maçakızı hotel above Türkbükü bay. It suits a long dinner with wine: the list ranges across Türkiye and Europe and is strong on champagne. The approach road is narrow and winding.
+    Aret Sahakyan reworks Aegean cooking at this one-star Michelin restaurant, on the hillside of the Maçakızı hotel above Türkbükü bay. Allow for a long dinner with wine: the list ranges across Türkiye and Europe and is strong on champagne. The approach road is narrow and winding.
   de: >-
-    Aret Sahakyan interpretiert in diesem Restaurant mit einem Michelin-Stern die ägäische Küche neu, am Hang des Hotels Maçakızı über der Bucht von Türkbükü. Es eignet sich für ein langes Abendessen mit Wein: Die Karte umfasst türkische und europäische Anbaugebiete und viel Champagner. Die Zufahrt ist schmal und kurvig.
+    Aret Sahakyan interpretiert in diesem Restaurant mit einem Michelin-Stern die ägäische Küche neu, am Hang des Hotels Maçakızı über der Bucht von Türkbükü. Nehmen Sie sich Zeit für ein langes Abendessen mit Wein: Die Karte umfasst türkische und europäische Anbaugebiete und viel Champagner. Die Zufahrt ist schmal und kurvig.
   tr: >-
     Türkbükü koyuna bakan yamaçtaki Maçakızı otelinin bir Michelin yıldızlı restoranında Aret Sahakyan Ege mutfağını yeniden yorumluyor. Şarap eşliğinde uzun bir akşam yemeğine uygundur: Türkiye ve Avrupa bağlarını kapsayan listede şampanya da boldur. Otele giden yol dar ve virajlıdır.
   ru: >-

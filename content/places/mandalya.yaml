@@ -13,15 +13,15 @@ name:
   zh-Hans: Mandalya
 description:
   en: >-
-    A rustic stone house with a terrace on the water in the fishing village of Güvercinlik. The fish is cooked plainly and the meze, marinated sea bass among them, are made in house. Michelin gives it a Bib Gourmand and its lowest price band.
+    A rustic stone house with a terrace on the water in the fishing village of Güvercinlik. The fish is cooked plainly and the meze, marinated sea bass among them, are made in house. Its value for money has earned it a Bib Gourmand.
   de: >-
-    Ein rustikales Steinhaus mit Terrasse am Wasser im Fischerdorf Güvercinlik. Der Fisch wird schlicht zubereitet, die Meze, darunter marinierter Wolfsbarsch, sind hausgemacht. Michelin vergibt einen Bib Gourmand und die niedrigste Preisklasse.
+    Ein rustikales Steinhaus mit Terrasse am Wasser im Fischerdorf Güvercinlik. Der Fisch wird schlicht zubereitet, die Meze, darunter marinierter Wolfsbarsch, sind hausgemacht. Für das gute Preis-Leistungs-Verhältnis gab es einen Bib Gourmand.
   tr: >-
-    Balıkçı köyü Güvercinlik’te, deniz kıyısında terası olan rustik bir taş ev. Balık sade pişiriliyor; levrek marin dâhil mezeler mutfakta hazırlanıyor. Michelin’den Bib Gourmand almıştır ve rehberin en düşük fiyat düzeyindedir.
+    Balıkçı köyü Güvercinlik’te, deniz kıyısında terası olan rustik bir taş ev. Balık sade pişiriliyor; levrek marin dâhil mezeler mutfakta hazırlanıyor. Uygun fiyatlı iyi yemeğiyle Bib Gourmand almıştır.
   ru: >-
-    Простой каменный дом с террасой у воды в рыбацком посёлке Гюверджинлик. Рыбу готовят без затей, а мезе, в том числе маринованного сибаса, делают сами. Michelin присвоил ресторану «Биб Гурман» и самую низкую ценовую категорию.
+    Простой каменный дом с террасой у воды в рыбацком посёлке Гюверджинлик. Рыбу готовят без затей, а мезе, в том числе маринованного сибаса, делают сами. За соотношение цены и качества ресторан получил «Биб Гурман».
   zh-Hans: >-
-    渔村居韦尔金利克的一座质朴石屋，露台临水。鱼的做法简单，腌海鲈鱼等前菜均为自制。餐厅获米其林必比登推介，价位属最低一档。
+    渔村居韦尔金利克的一座质朴石屋，露台临水。鱼的做法简单，腌海鲈鱼等前菜均为自制。餐厅因物有所值获得必比登推介。
 sourceIds: [michelin-mandalya]
 lastChecked: 2027-01-11
 pictures: [restaurant-seafront]

@@ -14,9 +14,9 @@ name:
 aliases: [文华东方]
 description:
   en: >-
-    A five-star resort spread over 60 hectares of olive and pine hillside at Paradise Bay, with two private sandy beaches. Antonio Citterio designed the rooms. It suits guests who want seclusion: Göltürkbükü is five minutes away by car and the airport about 45.
+    A five-star resort spread over 60 hectares of olive and pine hillside at Paradise Bay, with two private sandy beaches. Antonio Citterio designed the rooms. Guests come for the seclusion: Göltürkbükü is five minutes away by car and the airport about 45.
   de: >-
-    Ein Fünf-Sterne-Resort auf 60 Hektar Oliven- und Pinienhang an der Paradiesbucht, mit zwei privaten Sandstränden. Die Zimmer entwarf Antonio Citterio. Es passt für Gäste, die Abgeschiedenheit suchen: Göltürkbükü liegt fünf Autominuten entfernt, der Flughafen etwa 45.
+    Ein Fünf-Sterne-Resort auf 60 Hektar Oliven- und Kiefernhang an der Paradiesbucht, mit zwei privaten Sandstränden. Die Zimmer entwarf Antonio Citterio. Die Gäste kommen wegen der Abgeschiedenheit: Göltürkbükü liegt fünf Autominuten entfernt, der Flughafen etwa 45.
   tr: >-
     Cennet Koyu’nda zeytin ve çamlarla kaplı 60 hektarlık yamaca yayılan, iki özel kum plajı olan beş yıldızlı bir tatil köyü. Odaları Antonio Citterio tasarladı. Gözden uzak kalmak isteyenlere uygundur: Göltürkbükü arabayla beş, havalimanı yaklaşık 45 dakika uzaklıktadır.
   ru: >-

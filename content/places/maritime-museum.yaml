@@ -27,6 +27,7 @@ sourceIds: [bodrum-municipality-maritime-museum, backtobodrum-maritime-museum, k
 lastChecked: 2027-01-11
 pictures: [maritime-museum]
 defaultVisitMinutes: 45
+isIndoor: true
 phone: '+90 252 316 33 10'
 website: http://www.bodrumdenizmuzesi.org
 hoursText:
@@ -51,13 +52,13 @@ guidance:
   - kind: transport
     text:
       en: >-
-        Walk down the main street from the central bus station. The museum is opposite the post office, behind large eucalyptus trees.
+        Walk down the main street from the central minibus station. The museum is opposite the post office, behind large eucalyptus trees.
       de: >-
-        Gehen Sie vom zentralen Busbahnhof die Hauptstraße hinunter. Das Museum liegt gegenüber der Post hinter großen Eukalyptusbäumen.
+        Gehen Sie von der zentralen Minibusstation die Hauptstraße hinunter. Das Museum liegt gegenüber der Post hinter großen Eukalyptusbäumen.
       tr: >-
-        Merkezdeki garajdan ana cadde boyunca aşağı yürüyün. Müze, PTT’nin karşısında, büyük okaliptüslerin arkasındadır.
+        Merkez Garaj’dan ana cadde boyunca aşağı yürüyün. Müze, PTT’nin karşısında, büyük okaliptüslerin arkasındadır.
       ru: >-
-        Спуститесь по главной улице от центральной автостанции. Музей стоит напротив почты, за большими эвкалиптами.
+        Спуститесь по главной улице от центральной станции маршруток. Музей стоит напротив почты, за большими эвкалиптами.
       zh-Hans: >-
-        从市中心汽车站沿主街往下走，博物馆在邮局对面，门前有高大的桉树。
+        从中心小巴站沿主街往下走，博物馆在邮局对面，门前有高大的桉树。
     sourceIds: [backtobodrum-maritime-museum]

@@ -13,30 +13,30 @@ name:
   zh-Hans: Miam
 description:
   en: >-
-    A restaurant and bar in a calmer corner of Türkbükü, across the bridge. It has been part of the village’s evening round of drinks and dinner since at least 2013.
+    A restaurant and bar in a calmer corner of Türkbükü, across the bridge. Come for dinner, or for music and a drink with room to move.
   de: >-
-    Restaurant und Bar in einer ruhigeren Ecke von Türkbükü, jenseits der Brücke. Spätestens seit 2013 gehört es im Ort zur abendlichen Runde aus Drinks und Essen.
+    Restaurant und Bar in einer ruhigeren Ecke von Türkbükü, jenseits der Brücke. Man kommt zum Abendessen oder für Musik und einen Drink ohne Gedränge.
   tr: >-
-    Türkbükü’nde köprünün öbür tarafında, daha sakin bir köşede restoran ve bar. En az 2013’ten beri köyün akşam içkisi ve yemeği duraklarından biri.
+    Türkbükü’nde köprünün öbür tarafında, daha sakin bir köşede restoran ve bar. Akşam yemeği ya da sıkışmadan müzik eşliğinde bir içki için gelinir.
   ru: >-
-    Ресторан и бар в сравнительно тихом уголке Тюркбюкю, за мостом. Как минимум с 2013 года сюда заходят вечером выпить и поужинать.
+    Ресторан и бар в сравнительно тихом уголке Тюркбюкю, за мостом. Сюда приходят поужинать или выпить под музыку без толчеи.
   zh-Hans: >-
-    一家餐厅兼酒吧，位于图尔克布库桥另一侧较安静的角落。至少从2013年起，它就是村里晚间小酌和用餐的去处之一。
+    一家餐厅兼酒吧，位于图尔克布库桥另一侧较安静的角落。可以来吃晚餐，或在不拥挤的环境里听着音乐喝一杯。
 sourceIds: [b-lure-bodrum, vatan-summer-venues, sehir-kesif-listings]
 lastChecked: 2027-01-11
 pictures: [restaurant-seafront]
 defaultVisitMinutes: 105
 hoursText:
   en: >-
-    Daily 10:00–01:00, as listed in 2026.
+    Daily 10:00–01:00 in 2026. Hours can change with the season.
   de: >-
-    Täglich 10:00–01:00 Uhr, Stand 2026.
+    Täglich 10:00–01:00 Uhr, Stand 2026. Die Zeiten können sich mit der Saison ändern.
   tr: >-
-    Her gün 10:00–01:00 (2026 bilgisi).
+    Her gün 10:00–01:00 (2026 bilgisi). Saatler mevsime göre değişebilir.
   ru: >-
-    Ежедневно 10:00–01:00, по данным 2026 года.
+    Ежедневно 10:00–01:00, по данным 2026 года. Часы могут меняться по сезонам.
   zh-Hans: >-
-    每天 10:00–01:00（2026年信息）。
+    每天 10:00–01:00（2026年信息）。营业时间可能随季节调整。
 openingHours:
   sourceId: sehir-kesif-listings
   periods:

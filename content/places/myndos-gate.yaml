@@ -53,13 +53,13 @@ guidance:
   - kind: transport
     text:
       en: >-
-        Take a bus from Bodrum’s main station, drive about ten minutes from the centre, or walk 15 minutes from the ancient theatre.
+        Take a minibus from the central station, drive about ten minutes from the centre, or walk 15 minutes from the ancient theatre.
       de: >-
-        Nehmen Sie einen Bus ab Bodrums Busbahnhof, fahren Sie etwa zehn Minuten vom Zentrum oder gehen Sie 15 Minuten vom antiken Theater.
+        Nehmen Sie einen Minibus ab der zentralen Station, fahren Sie etwa zehn Minuten vom Zentrum oder gehen Sie 15 Minuten vom antiken Theater.
       tr: >-
-        Bodrum otogarından otobüsle, merkezden arabayla yaklaşık on dakikada ya da antik tiyatrodan yürüyerek 15 dakikada ulaşabilirsiniz.
+        Merkez Garaj’dan dolmuşla, merkezden arabayla yaklaşık on dakikada ya da antik tiyatrodan yürüyerek 15 dakikada ulaşabilirsiniz.
       ru: >-
-        Сюда можно доехать на автобусе от автостанции Бодрума, минут за десять на машине из центра или дойти за 15 минут от античного театра.
+        Сюда можно доехать на маршрутке от центральной станции, минут за десять на машине из центра или дойти за 15 минут от античного театра.
       zh-Hans: >-
-        可从博德鲁姆汽车总站乘公交前往；从市中心开车约十分钟，从古剧场步行15分钟。
+        可从中心小巴站乘小巴前往；从市中心开车约十分钟，从古剧场步行15分钟。
     sourceIds: [expedia-myndos-gate]

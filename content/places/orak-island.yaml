@@ -48,7 +48,7 @@ guidance:
       de: >-
         Sie brauchen ein Boot, und der Ausflug dauert den ganzen Tag. Die Touren verlassen den Hafen von Bodrum am Vormittag, manche erst um 11 Uhr, und kehren gegen Sonnenuntergang zurück. Üblich sind ein Mittagessen und weitere Stopps bei Kızıl Burun und Tavşan Burnu.
       tr: >-
-        Tekne gerekir ve gezi bütün günü alır. Turlar Bodrum limanından sabah, bazıları 11.00’de kalkar ve gün batımına doğru döner. Tipik bir turda öğle yemeği ile Kızıl Burun ve Tavşan Burnu molaları bulunur.
+        Tekne gerekir ve gezi bütün günü alır. Turlar Bodrum limanından sabah, bazıları 11:00’de kalkar ve gün batımına doğru döner. Tipik bir turda öğle yemeği ile Kızıl Burun ve Tavşan Burnu molaları bulunur.
       ru: >-
         Понадобится лодка, и поездка займёт весь день. Туры выходят из гавани Бодрума утром, некоторые лишь в 11:00, и возвращаются к закату. Обычно в программу входят обед и остановки у мысов Кызыл-Бурун и Тавшан-Бурну.
       zh-Hans: >-

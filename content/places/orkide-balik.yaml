@@ -13,15 +13,15 @@ name:
   zh-Hans: Orkide Balık
 description:
   en: >-
-    Tall trees shade this Michelin-listed fish restaurant right beside the beach in Göltürkbükü. Start with stuffed mussels, cured seafood or meze from the chilled counter, and leave room for the cold baklava.
+    Tall trees shade this fish restaurant right beside the beach in Göltürkbükü. Start with stuffed mussels, cured seafood or meze from the chilled counter, and leave room for the cold baklava.
   de: >-
-    Hohe Bäume beschatten dieses von Michelin empfohlene Fischrestaurant direkt am Strand von Göltürkbükü. Beginnen Sie mit gefüllten Muscheln, Aufschnitt aus Meeresfrüchten oder Meze aus der Kühltheke und lassen Sie Platz für die kalte Baklava.
+    Hohe Bäume beschatten dieses Fischrestaurant direkt am Strand von Göltürkbükü. Beginnen Sie mit gefüllten Muscheln, Aufschnitt aus Meeresfrüchten oder Meze aus der Kühltheke und lassen Sie Platz für die kalte Baklava.
   tr: >-
-    Göltürkbükü’nde plajın hemen yanındaki, Michelin Rehberi’nde yer alan bu balık restoranını yüksek ağaçlar gölgeliyor. Midye dolma, deniz şarküterisi ya da dolaptan mezelerle başlayın, soğuk baklavaya da yer bırakın.
+    Göltürkbükü’nde plajın hemen yanındaki bu balık restoranını yüksek ağaçlar gölgeliyor. Midye dolma, deniz şarküterisi ya da dolaptan mezelerle başlayın, soğuk baklavaya da yer bırakın.
   ru: >-
-    Этот рыбный ресторан из гида Michelin стоит в тени высоких деревьев у самого пляжа в Гёльтюркбюкю. Начните с фаршированных мидий, морской нарезки или мезе с витрины и оставьте место для холодной пахлавы.
+    Этот рыбный ресторан стоит в тени высоких деревьев у самого пляжа в Гёльтюркбюкю. Начните с фаршированных мидий, морской нарезки или мезе с витрины и оставьте место для холодной пахлавы.
   zh-Hans: >-
-    这家入选米其林指南的鱼餐厅紧邻格尔图尔克布库的海滩，有高大的树木遮阴。可先点酿贻贝、腌制海鲜或冷柜里的前菜，再留点胃口给冷果仁蜜饼。
+    这家鱼餐厅紧邻格尔图尔克布库的海滩，有高大的树木遮阴。可先点酿贻贝、腌制海鲜或冷柜里的前菜，再留点胃口给冷果仁蜜饼。
 sourceIds: [michelin-orkide-balik]
 lastChecked: 2027-01-11
 pictures: [restaurant-seafront]

@@ -16,7 +16,7 @@ description:
   en: >-
     This yard just behind the marina is thought to date from 1775, when the Ottomans were rebuilding the fleet they had lost at Çeşme. The tower that watched for pirates now holds occasional art exhibitions. Climb to the old cemetery above for the tomb of the admiral Cafer Pasha and a view over the town.
   de: >-
-    Die Werft gleich hinter der Marina entstand wohl 1775, als die Osmanen ihre bei Çeşme verlorene Flotte neu aufbauten. Im Turm, der einst nach Piraten Ausschau hielt, finden heute gelegentlich Kunstausstellungen statt. Auf dem alten Friedhof darüber erwarten Sie das Grab des Admirals Cafer Pascha und ein Blick über die Stadt.
+    Die Werft gleich hinter der Marina entstand wohl 1775, als die Osmanen ihre bei Çeşme verlorene Flotte neu aufbauten. Im Turm, von dem man einst nach Piraten Ausschau hielt, finden heute gelegentlich Kunstausstellungen statt. Auf dem alten Friedhof darüber erwarten Sie das Grab des Admirals Cafer Pascha und ein Blick über die Stadt.
   tr: >-
     Marinanın hemen arkasındaki tersanenin, Çeşme’de yitirilen donanmanın yeniden kurulduğu 1775’te açıldığı sanılır. Korsanları gözetleyen kulede bugün zaman zaman sergiler düzenlenir. Cafer Paşa’nın türbesini ve kent manzarasını görmek için yukarıdaki eski mezarlığa çıkın.
   ru: >-

@@ -14,15 +14,15 @@ name:
 aliases: [Cennet Bay, Ilıca Bükü]
 description:
   en: >-
-    Locals call the long, pine-wooded inlet of Ilıca Bükü, between Göltürkbükü and Torba, “Paradise Bay”. It attracts boat crews and others in search of a quiet spot between forest and sea. Luxury resorts now occupy part of the shore.
+    Locals call the long, pine-wooded inlet of Ilıca Bükü, between Göltürkbükü and Torba, “Paradise Bay”. Boat crews and campers come for the quiet between forest and sea. Fires and fish farms have left their mark, and luxury resorts now occupy part of the shore.
   de: >-
-    „Paradiesbucht“ nennen die Einheimischen die lange, von Kiefern bewaldete Bucht Ilıca Bükü zwischen Göltürkbükü und Torba. Sie zieht Bootscrews und alle an, die einen stillen Platz zwischen Wald und Meer suchen. Einen Teil des Ufers nehmen inzwischen Luxusresorts ein.
+    „Paradiesbucht“ nennen die Einheimischen die lange, von Kiefern bewaldete Bucht Ilıca Bükü zwischen Göltürkbükü und Torba. Bootscrews und Camper kommen wegen der Stille zwischen Wald und Meer. Brände und Fischfarmen haben Spuren hinterlassen, und einen Teil des Ufers nehmen inzwischen Luxusresorts ein.
   tr: >-
-    Bodrumlular, Göltürkbükü ile Torba arasında uzanan çamlarla çevrili Ilıca Bükü’ne Cennet Koyu der. Teknecileri ve ormanla deniz arasında sessiz bir köşe arayanları çeker. Kıyının bir bölümünde artık lüks tatil tesisleri vardır.
+    Bodrumlular, Göltürkbükü ile Torba arasında uzanan çamlarla çevrili Ilıca Bükü’ne Cennet Koyu der. Tekneciler ve kampçılar ormanla deniz arasındaki sessizlik için gelir. Yangınlar ve balık çiftlikleri iz bırakmıştır; kıyının bir bölümünde artık lüks tatil tesisleri vardır.
   ru: >-
-    Райской бухтой местные жители называют длинный, поросший соснами залив Ылыджа-Бюкю между Гёльтюркбюкю и Торбой. Он привлекает яхтсменов и всех, кто ищет тихое место между лесом и морем. Часть берега теперь занимают дорогие курортные отели.
+    Райской бухтой местные жители называют длинный, поросший соснами залив Ылыджа-Бюкю между Гёльтюркбюкю и Торбой. Яхтсмены и туристы с палатками приезжают ради тишины между лесом и морем. Пожары и рыбные фермы оставили здесь след, а часть берега теперь занимают дорогие курортные отели.
   zh-Hans: >-
-    当地人把格尔图尔克布库与托尔巴之间松林环抱的狭长海湾Ilıca Bükü称为“天堂湾”。它吸引着驾船者和想在森林与大海之间寻一处清静的人。如今部分海岸已被豪华度假村占据。
+    当地人把格尔图尔克布库与托尔巴之间松林环抱的狭长海湾Ilıca Bükü称为“天堂湾”。驾船者和露营者为森林与大海之间的清静而来。山火和养鱼场留下了痕迹，如今部分海岸也已被豪华度假村占据。
 sourceIds: [bodrumdergi-cennet, scribd-turkish-waters-pilot, loff-mandarin-oriental]
 lastChecked: 2027-01-11
 pictures: [paradise-bay]

@@ -13,15 +13,15 @@ name:
   zh-Hans: Peperin
 description:
   en: >-
-    Diners sit around a large pepper tree in an old-town courtyard. The seasonal, Michelin-listed kitchen gives vegetarians plenty of choice, and there is Bodrum mandarin sorbet to finish. It is popular, so reserve.
+    Diners sit around a large pepper tree in an old-town courtyard. The seasonal menu gives vegetarians plenty of choice, and there is Bodrum mandarin sorbet to finish. It is popular, so reserve.
   de: >-
-    Die Gäste sitzen in einem Altstadthof rund um einen großen Pfefferbaum. Die saisonale, von Michelin empfohlene Küche bietet Vegetariern viel Auswahl, zum Abschluss gibt es Sorbet aus Bodrum-Mandarinen. Das Lokal ist beliebt, reservieren Sie also.
+    Die Gäste sitzen in einem Altstadthof rund um einen großen Pfefferbaum. Die saisonale Karte bietet Vegetariern viel Auswahl, zum Abschluss gibt es Sorbet aus Bodrum-Mandarinen. Das Lokal ist beliebt, reservieren Sie also.
   tr: >-
-    Konuklar, eski mahalledeki bir avluda büyük bir karabiber ağacının çevresinde oturuyor. Michelin Rehberi’ndeki mevsimlik mutfakta vejetaryenler için bol seçenek, kapanış için de Bodrum mandalinası sorbesi var. Çok tercih edildiğinden rezervasyon yaptırın.
+    Konuklar, eski mahalledeki bir avluda büyük bir yalancı karabiber ağacının çevresinde oturuyor. Mevsimlik menüde vejetaryenler için bol seçenek, kapanış için de Bodrum mandalinası sorbesi var. Çok tercih edildiğinden rezervasyon yaptırın.
   ru: >-
-    Гости сидят вокруг большого перечного дерева во дворике старого города. В сезонном меню ресторана из гида Michelin много вегетарианских блюд, а на десерт подают сорбет из бодрумских мандаринов. Место популярное, поэтому бронируйте столик.
+    Гости сидят вокруг большого перечного дерева во дворике старого города. В сезонном меню много вегетарианских блюд, а на десерт подают сорбет из бодрумских мандаринов. Место популярное, поэтому бронируйте столик.
   zh-Hans: >-
-    食客在老城的庭院里围着一棵大胡椒木而坐。这家入选米其林指南的餐厅按时令做菜，素食选择很多，餐后有博德鲁姆橘子雪葩。客人较多，请预订。
+    食客在老城的庭院里围着一棵大胡椒木而坐。餐厅按时令做菜，素食选择很多，餐后有博德鲁姆橘子雪葩。客人较多，请预订。
 sourceIds: [michelin-peperin]
 lastChecked: 2027-01-11
 pictures: [restaurant-garden]

@@ -13,30 +13,30 @@ name:
   zh-Hans: Posh Club
 description:
   en: >-
-    A nightclub in the middle of Gümbet, a resort packed with bars. It is a place for the end of the evening, as the doors open only at 22:00.
+    One of the well-known clubs on Gümbet’s bar street, and a place for the end of the evening: the doors open only at 22:00.
   de: >-
-    Ein Nachtclub mitten in Gümbet, einem Ferienort voller Bars. Er eignet sich für den späten Abend, denn Einlass ist erst ab 22 Uhr.
+    Einer der bekannten Clubs an der Barstraße von Gümbet und etwas für den späten Abend: Einlass ist erst ab 22 Uhr.
   tr: >-
-    Barlarla dolu Gümbet’in ortasında bir gece kulübü. Kapılar ancak 22.00’de açıldığı için gecenin son durağı olmaya uygundur.
+    Gümbet Barlar Sokağı’nın tanınmış kulüplerinden biri; kapılar ancak 22:00’de açıldığı için gecenin son durağı olmaya uygundur.
   ru: >-
-    Ночной клуб в центре Гюмбета, курорта со множеством баров. Сюда идут под конец вечера: двери открываются только в 22:00.
+    Один из известных клубов на улице баров в Гюмбете. Сюда идут под конец вечера: двери открываются только в 22:00.
   zh-Hans: >-
-    位于酒吧林立的度假区古姆贝特中心的一家夜店。22:00才开门，适合作为夜晚的最后一站。
-sourceIds: [firstchoice-gumbet, sehir-kesif-listings]
+    古姆贝特酒吧街上的知名夜店之一，22:00才开门，适合作为夜晚的最后一站。
+sourceIds: [haberler-gumbet-bar-street, sehir-kesif-listings]
 lastChecked: 2027-01-11
 pictures: [nightlife-dance-floor]
 defaultVisitMinutes: 180
 hoursText:
   en: >-
-    Daily 22:00–04:00, as listed in 2026.
+    Daily 22:00–04:00 in 2026. Hours can change with the season.
   de: >-
-    Täglich 22:00–04:00 Uhr, Stand 2026.
+    Täglich 22:00–04:00 Uhr, Stand 2026. Die Zeiten können sich mit der Saison ändern.
   tr: >-
-    Her gün 22:00–04:00 (2026 bilgisi).
+    Her gün 22:00–04:00 (2026 bilgisi). Saatler mevsime göre değişebilir.
   ru: >-
-    Ежедневно 22:00–04:00, по данным 2026 года.
+    Ежедневно 22:00–04:00, по данным 2026 года. Часы могут меняться по сезонам.
   zh-Hans: >-
-    每天 22:00–04:00（2026年信息）。
+    每天 22:00–04:00（2026年信息）。营业时间可能随季节调整。
 openingHours:
   sourceId: sehir-kesif-listings
   periods:

@@ -37,13 +37,13 @@ guidance:
   - kind: transport
     text:
       en: >-
-        Minibuses run from Bodrum bus station to Gümüşlük by way of Gürece and Dereköy. Drivers use the car park at the village entrance and walk in.
+        Minibuses run from Bodrum’s central station to Gümüşlük by way of Gürece and Dereköy. Drivers use the car park at the village entrance and walk in.
       de: >-
-        Minibusse fahren vom Busbahnhof Bodrum über Gürece und Dereköy nach Gümüşlük. Wer mit dem Auto kommt, parkt am Dorfeingang und geht zu Fuß weiter.
+        Minibusse fahren von Bodrums zentraler Station über Gürece und Dereköy nach Gümüşlük. Wer mit dem Auto kommt, parkt am Dorfeingang und geht zu Fuß weiter.
       tr: >-
-        Gümüşlük dolmuşları Bodrum otogarından kalkar, Gürece ve Dereköy’den geçer. Arabayla gelenler köy girişindeki otoparka park edip yürür.
+        Gümüşlük dolmuşları Bodrum Merkez Garaj’dan kalkar, Gürece ve Dereköy’den geçer. Arabayla gelenler köy girişindeki otoparka park edip yürür.
       ru: >-
-        Маршрутки идут в Гюмюшлюк от автостанции Бодрума через Гюредже и Дерекёй. Машину оставляют на парковке у въезда в деревню и дальше идут пешком.
+        Маршрутки идут в Гюмюшлюк от центральной станции Бодрума через Гюредже и Дерекёй. Машину оставляют на парковке у въезда в деревню и дальше идут пешком.
       zh-Hans: >-
-        小巴从博德鲁姆汽车站出发，经居雷杰和代雷柯伊到达居米什吕克。自驾者需把车停在村口停车场，再步行入村。
+        小巴从博德鲁姆中心小巴站出发，经居雷杰和代雷柯伊到达居米什吕克。自驾者需把车停在村口停车场，再步行入村。
     sourceIds: [rovingjay-gumusluk, alaturka-gumusluk, bodrumsseiten-gumusluk]

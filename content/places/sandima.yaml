@@ -13,15 +13,15 @@ name:
   zh-Hans: 桑德马村
 description:
   en: >-
-    After some 600 years, the people of Sandıma moved down to the coast and left their stone houses on the hillside above Yalıkavak. Walkers come for the silence, the green of spring and the view over the bay; in 2003 two artists restored one house as a studio. The rest are crumbling, some with holes in the floor, so look from outside.
+    After some 600 years, the people of Sandıma moved down to the coast and left their stone houses on the hillside above Yalıkavak. Walkers come for the silence, the green of spring and the view over the bay; in 2003 two artists restored one house as a studio. The rest are crumbling and the old school has holes in its floor, so look from outside.
   de: >-
-    Nach rund 600 Jahren zogen die Bewohner von Sandıma an die Küste und ließen ihre Steinhäuser am Hang über Yalıkavak zurück. Wanderer kommen wegen der Stille, des Frühlingsgrüns und des Blicks über die Bucht; 2003 richtete ein Künstlerpaar eines der Häuser als Atelier her. Die übrigen verfallen, teils mit Löchern im Boden; betrachten Sie sie daher von außen.
+    Nach rund 600 Jahren zogen die Bewohner von Sandıma an die Küste und ließen ihre Steinhäuser am Hang über Yalıkavak zurück. Wanderer kommen wegen der Stille, des Frühlingsgrüns und des Blicks über die Bucht; 2003 richtete ein Künstlerpaar eines der Häuser als Atelier her. Die übrigen verfallen, und im Boden der alten Schule klaffen Löcher; betrachten Sie die Gebäude daher von außen.
   tr: >-
-    Sandımalılar yaklaşık 600 yıl sonra kıyıya inince taş evlerini Yalıkavak’ın üzerindeki yamaçta bıraktı. Yürüyüşçüler sessizlik, bahar yeşili ve koy manzarası için gelir; 2003’te iki sanatçı evlerden birini atölye olarak onardı. Ötekiler yıkılmaya yüz tutmuştur, kiminin zemini deliktir; dışarıdan bakmakla yetinin.
+    Sandımalılar yaklaşık 600 yıl sonra kıyıya inince taş evlerini Yalıkavak’ın üzerindeki yamaçta bıraktı. Yürüyüşçüler sessizlik, bahar yeşili ve koy manzarası için gelir; 2003’te iki sanatçı evlerden birini atölye olarak onardı. Ötekiler yıkılmaya yüz tutmuştur, eski okulun zemini de deliktir; dışarıdan bakmakla yetinin.
   ru: >-
-    Прожив здесь около 600 лет, жители Сандымы перебрались к морю и оставили каменные дома на склоне над Ялыкаваком. Сюда поднимаются ради тишины, весенней зелени и вида на залив; в 2003 году пара художников восстановила один дом под мастерскую. Остальные разрушаются, кое-где провалился пол, поэтому осматривайте их снаружи.
+    Прожив здесь около 600 лет, жители Сандымы перебрались к морю и оставили каменные дома на склоне над Ялыкаваком. Сюда поднимаются ради тишины, весенней зелени и вида на залив; в 2003 году пара художников восстановила один дом под мастерскую. Остальные разрушаются, а в старой школе провалился пол, поэтому осматривайте здания снаружи.
   zh-Hans: >-
-    在此居住约600年后，桑德马的村民迁往海边，把石屋留在了亚勒卡瓦克上方的山坡上。徒步者为这里的寂静、春日绿意和海湾景色而来；2003年，两位艺术家把其中一栋修复成工作室。其余房屋日渐坍塌，有的地板已有破洞，请只在外面观看。
+    在此居住约600年后，桑德马的村民迁往海边，把石屋留在了亚勒卡瓦克上方的山坡上。徒步者为这里的寂静、春日绿意和海湾景色而来；2003年，两位艺术家把其中一栋修复成工作室。其余房屋日渐坍塌，旧学校的地板已有破洞，请只在外面观看。
 sourceIds: [turkey-inside-sandima, peninsula-travel-guide-sandima, chip-bruce-sandima]
 lastChecked: 2027-01-11
 pictures: [sandima]

@@ -13,15 +13,15 @@ name:
   zh-Hans: Sia Eli
 description:
   en: >-
-    Olive gardens a short way from the sea in Gümüşlük surround this open-air, Michelin-listed restaurant. It suits couples, with lounge music, cocktails and an international menu that runs from ceviche to red mullet tempura.
+    Olive gardens a short way from the sea in Gümüşlük surround this open-air restaurant. It is a place for dinner for two, with lounge music, cocktails and an international menu that runs from ceviche to red mullet tempura.
   de: >-
-    Olivengärten unweit des Meeres umgeben dieses von Michelin empfohlene Freiluftrestaurant in Gümüşlük. Es passt für Paare, mit Loungemusik, Cocktails und einer internationalen Karte von Ceviche bis Rotbarben-Tempura.
+    Olivengärten unweit des Meeres umgeben dieses Freiluftrestaurant in Gümüşlük. Ein Ort für ein Abendessen zu zweit, mit Loungemusik, Cocktails und einer internationalen Karte von Ceviche bis Rotbarben-Tempura.
   tr: >-
-    Michelin Rehberi’ndeki bu açık hava restoranı, Gümüşlük’te denize yakın zeytinli bahçelerin içinde. Lounge müziği, kokteylleri ve ceviche’den barbun tempuraya uzanan dünya mutfağıyla çiftlere uygundur.
+    Bu açık hava restoranı, Gümüşlük’te denize yakın zeytinli bahçelerin içinde. Lounge müziği, kokteylleri ve ceviche’den barbun tempuraya uzanan dünya mutfağıyla çiftlere uygundur.
   ru: >-
-    Этот ресторан под открытым небом из гида Michelin окружён оливковыми садами недалеко от моря в Гюмюшлюке. Он подойдёт парам: лаунж-музыка, коктейли и интернациональное меню от севиче до темпуры из барабульки.
+    Этот ресторан под открытым небом окружён оливковыми садами недалеко от моря в Гюмюшлюке. Он подойдёт парам: лаунж-музыка, коктейли и интернациональное меню от севиче до темпуры из барабульки.
   zh-Hans: >-
-    这家入选米其林指南的露天餐厅位于居米什吕克离海不远的橄榄园中。适合情侣，有休闲音乐、鸡尾酒，以及从酸橘汁腌鱼到红鲻鱼天妇罗的各国菜式。
+    这家露天餐厅位于居米什吕克离海不远的橄榄园中。适合情侣，有休闲音乐、鸡尾酒，以及从酸橘汁腌鱼到红鲻鱼天妇罗的各国菜式。
 sourceIds: [michelin-sia-eli]
 lastChecked: 2027-01-11
 pictures: [restaurant-garden]

@@ -28,15 +28,15 @@ pictures: [restaurant-pizza-oven]
 defaultVisitMinutes: 60
 hoursText:
   en: >-
-    Daily 08:00–23:00, as listed in 2026.
+    Daily 08:00–23:00 in 2026. Hours can change with the season.
   de: >-
-    Täglich 08:00–23:00 Uhr, Stand 2026.
+    Täglich 08:00–23:00 Uhr, Stand 2026. Die Zeiten können sich mit der Saison ändern.
   tr: >-
-    Her gün 08:00–23:00 (2026 bilgisi).
+    Her gün 08:00–23:00 (2026 bilgisi). Saatler mevsime göre değişebilir.
   ru: >-
-    Ежедневно 08:00–23:00, по данным 2026 года.
+    Ежедневно 08:00–23:00, по данным 2026 года. Часы могут меняться по сезонам.
   zh-Hans: >-
-    每天 08:00–23:00（2026年信息）。
+    每天 08:00–23:00（2026年信息）。营业时间可能随季节调整。
 openingHours:
   sourceId: sehir-kesif-listings
   periods:

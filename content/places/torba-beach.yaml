@@ -13,9 +13,9 @@ name:
   zh-Hans: 托尔巴海滩
 description:
   en: >-
-    Only about 6 km from Bodrum, Torba is a quiet bay among pines and olives, with a fishing harbour, a few small hotels and newer resorts. It suits a restful day followed by a fish dinner. The remains of a Byzantine church stand near the shore to the east.
+    Only about 6 km from Bodrum, Torba is a quiet bay among pines and olives, with a fishing harbour, a few small hotels and newer resorts. Spend a restful day here and stay for a fish dinner. The remains of a Byzantine church stand near the shore to the east.
   de: >-
-    Nur rund 6 km von Bodrum entfernt liegt Torba, eine stille Bucht zwischen Kiefern und Oliven mit Fischerhafen, einigen kleinen Hotels und neueren Resorts. Sie passt zu einem erholsamen Tag mit anschließendem Fischessen. Östlich stehen nahe dem Ufer die Reste einer byzantinischen Kirche.
+    Nur rund 6 km von Bodrum entfernt liegt Torba, eine stille Bucht zwischen Kiefern und Oliven mit Fischerhafen, einigen kleinen Hotels und neueren Resorts. Verbringen Sie hier einen erholsamen Tag und bleiben Sie zum Fischessen. Östlich stehen nahe dem Ufer die Reste einer byzantinischen Kirche.
   tr: >-
     Bodrum’a yalnızca 6 km kadar uzaklıktaki Torba, çam ve zeytinler arasında, balıkçı barınağı, birkaç küçük oteli ve yeni tatil tesisleri olan sakin bir koydur. Dinlenerek geçen bir günün ardından balık yemek için uygundur. Doğuda, kıyıya yakın bir Bizans kilisesinin kalıntıları bulunur.
   ru: >-

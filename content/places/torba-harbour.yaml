@@ -13,7 +13,7 @@ name:
   zh-Hans: 托尔巴港
 description:
   en: >-
-    Torba’s little fishing harbour lies behind a breakwater in a quiet bay backed by olives and pines. It suits a short stroll before or after a swim. Sailors may find it full in summer and anchor outside, where sudden gusts can come off the hills.
+    Torba’s little fishing harbour lies behind a breakwater in a quiet bay backed by olives and pines. It makes a short stroll before or after a swim. Sailors may find it full in summer and anchor outside, where sudden gusts can come off the hills.
   de: >-
     Torbas kleiner Fischerhafen liegt hinter einer Mole in einer ruhigen Bucht vor Olivenhainen und Kiefern. Er eignet sich für einen kurzen Bummel vor oder nach dem Baden. Segler finden ihn im Sommer mitunter voll und ankern davor, wo plötzliche Fallböen von den Hügeln kommen können.
   tr: >-

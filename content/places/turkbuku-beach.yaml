@@ -40,13 +40,13 @@ guidance:
   - kind: beach
     text:
       en: >-
-        The water gets deep within a few steps, so keep a close eye on children; buoys separate swimmers from the boats. Clubs and hotels rent sunbeds by the day, and prices differ enough to be worth comparing. Except on the public beach, loungers are cleared from about 17:00 to make room for dinner.
+        The water gets deep quickly, so keep a close eye on children; buoys separate swimmers from the boats. Clubs and hotels rent sunbeds by the day, and prices differ enough to be worth comparing. Except on the public beach, loungers are cleared from about 17:00 to make room for dinner.
       de: >-
-        Das Wasser wird schon nach wenigen Schritten tief, behalten Sie Kinder also gut im Auge; Bojen trennen Schwimmer und Boote. Clubs und Hotels vermieten Liegen tageweise, ein Preisvergleich lohnt sich. Außer am öffentlichen Strand werden die Liegen ab etwa 17 Uhr für das Abendessen abgeräumt.
+        Das Wasser wird schnell tief, behalten Sie Kinder also gut im Auge; Bojen trennen Schwimmer und Boote. Clubs und Hotels vermieten Liegen tageweise, ein Preisvergleich lohnt sich. Außer am öffentlichen Strand werden die Liegen ab etwa 17 Uhr für das Abendessen abgeräumt.
       tr: >-
-        Deniz birkaç adımda derinleşir, çocuklardan gözünüzü ayırmayın; şamandıralar yüzenleri teknelerden ayırır. Kulüpler ve oteller şezlongları günlük kiralar; fiyatlar farklı olduğundan karşılaştırmaya değer. Halk plajı dışında şezlonglar akşam yemeği için 17.00 civarından itibaren toplanır.
+        Deniz çabuk derinleşir, çocuklardan gözünüzü ayırmayın; şamandıralar yüzenleri teknelerden ayırır. Kulüpler ve oteller şezlongları günlük kiralar; fiyatlar farklı olduğundan karşılaştırmaya değer. Halk plajı dışında şezlonglar akşam yemeği için 17:00 civarından itibaren toplanır.
       ru: >-
-        Глубина начинается уже через несколько шагов, поэтому внимательно следите за детьми; от лодок зону купания отделяют буи. Клубы и отели сдают шезлонги на день, и цены стоит сравнить. Везде, кроме общественного пляжа, примерно с 17:00 шезлонги убирают, освобождая место для ужина.
+        Глубина нарастает быстро, поэтому внимательно следите за детьми; от лодок зону купания отделяют буи. Клубы и отели сдают шезлонги на день, и цены стоит сравнить. Везде, кроме общественного пляжа, примерно с 17:00 шезлонги убирают, освобождая место для ужина.
       zh-Hans: >-
-        下水几步就变深，请看好孩子；浮标将游泳区与船只隔开。俱乐部和酒店按天出租躺椅，价格不一，值得比较。除公共海滩外，躺椅约从17:00起会被收走，为晚餐腾出地方。
+        海水很快就变深，请看好孩子；浮标将游泳区与船只隔开。俱乐部和酒店按天出租躺椅，价格不一，值得比较。除公共海滩外，躺椅约从17:00起会被收走，为晚餐腾出地方。
     sourceIds: [maviskies-turkbuku, capetownbuzz-turkbuku, themagger-turkbuku]

@@ -13,15 +13,15 @@ name:
   zh-Hans: Tuti
 description:
   en: >-
-    From the top floor of The Marmara hotel you look over Bodrum’s rooftops and castle to the Greek islands. The Michelin-listed menu is Mediterranean, with house-made pasta and a well-known baklava.
+    From the top floor of The Marmara hotel you look over Bodrum’s rooftops and castle to the Greek islands. The menu is Mediterranean, with house-made pasta and a well-known baklava.
   de: >-
-    Vom obersten Stock des Hotels The Marmara blicken Sie über Bodrums Dächer und die Burg bis zu den griechischen Inseln. Die von Michelin empfohlene Küche ist mediterran, mit hausgemachter Pasta und einer bekannten Baklava.
+    Vom obersten Stock des Hotels The Marmara blicken Sie über Bodrums Dächer und die Burg bis zu den griechischen Inseln. Die Küche ist mediterran, mit hausgemachter Pasta und einer bekannten Baklava.
   tr: >-
-    The Marmara otelinin en üst katından Bodrum’un çatılarını, kaleyi ve Yunan adalarını görürsünüz. Michelin Rehberi’ndeki restoranın Akdeniz menüsünde ev yapımı makarna ve ünlü baklavası bulunur.
+    The Marmara otelinin en üst katından Bodrum’un çatılarını, kaleyi ve Yunan adalarını görürsünüz. Restoranın Akdeniz menüsünde ev yapımı makarna ve ünlü baklavası bulunur.
   ru: >-
-    С верхнего этажа отеля The Marmara видны крыши Бодрума, замок и греческие острова. Ресторан входит в гид Michelin; меню средиземноморское, с домашней пастой и знаменитой пахлавой.
+    С верхнего этажа отеля The Marmara видны крыши Бодрума, замок и греческие острова. Меню средиземноморское, с домашней пастой и знаменитой пахлавой.
   zh-Hans: >-
-    从 The Marmara 酒店顶层，可越过博德鲁姆的屋顶和城堡远眺希腊岛屿。餐厅入选米其林指南，供应地中海菜，有自制意面和颇有名气的果仁蜜饼。
+    从 The Marmara 酒店顶层，可越过博德鲁姆的屋顶和城堡远眺希腊岛屿。餐厅供应地中海菜，有自制意面和颇有名气的果仁蜜饼。
 sourceIds: [michelin-tuti]
 lastChecked: 2027-01-11
 pictures: [restaurant-fine-dining]

@@ -18,11 +18,11 @@ description:
   de: >-
     Mit 2 bis 3 km ist Yahşi einer der längsten Strände der Halbinsel; er liegt unterhalb von Ortakent am Ende eines Tals voller Zitrusgärten. Eine autofreie Promenade mit Hotels und Restaurants säumt das Ufer, und es geht weitläufiger und familiärer zu als in Bitez. Windsurfer kommen zur Nachmittagsbrise.
   tr: >-
-    2–3 km uzunluğundaki Yahşi, yarımadanın en uzun plajlarından biridir ve Ortakent’in altında, narenciye bahçeleriyle kaplı bir vadinin ucunda yer alır. Kıyı boyunca otel ve restoranların dizildiği, trafiğe kapalı bir yol uzanır; ortam Bitez’e göre daha ferah ve ailelere daha yakındır. Rüzgâr sörfçüleri öğleden sonra esintisi için gelir.
+    2–3 km uzunluğundaki Yahşi, yarımadanın en uzun plajlarından biridir ve Ortakent’in altında, narenciye bahçeleriyle kaplı bir vadinin ucunda yer alır. Kıyı boyunca otel ve restoranların dizildiği, trafiğe kapalı bir yol uzanır; ortam Bitez’e göre daha ferah ve ailelere daha uygundur. Rüzgâr sörfçüleri öğleden sonra esintisi için gelir.
   ru: >-
     Яхши — один из самых длинных пляжей полуострова: он тянется на 2–3 км у выхода из долины цитрусовых садов ниже Ортакента. Вдоль берега идёт пешеходная набережная с отелями и ресторанами; здесь просторнее и больше семей, чем в Битезе. Виндсёрферы приезжают к послеполуденному бризу.
   zh-Hans: >-
-    亚赫希海滩长2至3公里，是半岛上最长的海滩之一，位于奥塔肯特下方一条遍布柑橘园的山谷尽头。沿岸是酒店和餐厅相连的步行道，比比泰兹更宽敞，也更有家庭氛围。帆板玩家会赶在午后起风时前来。
+    亚赫希海滩长2至3公里，是半岛上最长的海滩之一，位于奥塔肯特下方一条遍布柑橘园的山谷尽头。沿岸是酒店和餐厅相连的步行道，与比泰兹相比更宽敞，也更有家庭氛围。帆板玩家会赶在午后起风时前来。
 sourceIds: [bodrumsseiten-ortakent, bodrumurlaub-yahsi, zafer-yahsi, surf-spot-guide]
 lastChecked: 2027-01-11
 pictures: [yahsi-beach]

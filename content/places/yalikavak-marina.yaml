@@ -16,7 +16,7 @@ description:
   en: >-
     Superyachts moor here along a promenade of designer shops and restaurants, the showiest stroll on the peninsula. Emre Arolat’s architects redesigned the marina with the stone streets of ancient cities in mind. Walk out along the link to the small island, which has restaurants and shops of its own.
   de: >-
-    Hier liegen Superjachten an einer Promenade mit Designerläden und Restaurants, der mondänsten Flaniermeile der Halbinsel. Das Büro von Emre Arolat gestaltete die Marina nach dem Vorbild steinerner Gassen antiker Städte neu. Gehen Sie über den Damm zur kleinen Insel, die eigene Restaurants und Geschäfte hat.
+    Hier liegen Superyachten an einer Promenade mit Designerläden und Restaurants, der mondänsten Flaniermeile der Halbinsel. Das Büro von Emre Arolat gestaltete die Marina nach dem Vorbild steinerner Gassen antiker Städte neu. Gehen Sie über den Damm zur kleinen Insel, die eigene Restaurants und Geschäfte hat.
   tr: >-
     Süper yatlar burada, tasarım mağazaları ve restoranlarla çevrili, yarımadanın en gösterişli gezinti yolu boyunca bağlanır. Emre Arolat Mimarlık marinayı antik kentlerin taş sokaklarından esinlenerek yeniden tasarladı. Kendi restoran ve mağazaları olan küçük adaya bağlantı yolundan yürüyebilirsiniz.
   ru: >-

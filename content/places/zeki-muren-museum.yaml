@@ -26,6 +26,7 @@ sourceIds: [enjoy-bodrum-zeki-muren, enjoy-bodrum-zeki-muren-overview, ulusal-ze
 lastChecked: 2027-01-11
 pictures: [zeki-muren-museum]
 defaultVisitMinutes: 45
+isIndoor: true
 phone: '+90 252 313 19 39'
 hoursText:
   en: >-

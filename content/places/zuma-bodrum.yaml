@@ -13,15 +13,15 @@ name:
   zh-Hans: Zuma Bodrum
 description:
   en: >-
-    Sushi and the robata grill lead the menu at this Michelin-listed Japanese restaurant in Yalıkavak Marina. The mood is closer to a club than a quiet dining room, with a cocktail bar and wide sea views. It opens only from May to October.
+    Sushi and the robata grill lead the menu at this Japanese restaurant in Yalıkavak Marina. The mood is closer to a club than a quiet dining room, with a cocktail bar and wide sea views. It opens only from May to October.
   de: >-
-    Sushi und Robata-Grill bestimmen die Karte dieses japanischen Restaurants in der Marina Yalıkavak, das im Guide Michelin steht. Die Stimmung erinnert eher an einen Club als an einen ruhigen Speisesaal, mit Cocktailbar und weitem Meerblick. Geöffnet ist nur von Mai bis Oktober.
+    Sushi und Robata-Grill bestimmen die Karte dieses japanischen Restaurants in der Marina Yalıkavak. Die Stimmung erinnert eher an einen Club als an einen ruhigen Speisesaal, mit Cocktailbar und weitem Meerblick. Geöffnet ist nur von Mai bis Oktober.
   tr: >-
-    Yalıkavak Marina’daki, Michelin Rehberi’nde yer alan bu Japon restoranında suşi ve robata ızgarası öne çıkıyor. Kokteyl barı ve geniş deniz manzarasıyla havası sakin bir salondan çok kulübü andırır. Yalnızca mayıstan ekime kadar açıktır.
+    Yalıkavak Marina’daki bu Japon restoranında suşi ve robata ızgarası öne çıkıyor. Kokteyl barı ve geniş deniz manzarasıyla havası sakin bir salondan çok kulübü andırır. Yalnızca mayıstan ekime kadar açıktır.
   ru: >-
-    Главное в меню этого японского ресторана из гида Michelin в марине Ялыкавака — суши и гриль робата. Атмосфера скорее клубная, чем тихая, есть коктейльный бар и широкий вид на море. Работает только с мая по октябрь.
+    Главное в меню этого японского ресторана в марине Ялыкавака — суши и гриль робата. Атмосфера скорее клубная, чем тихая, есть коктейльный бар и широкий вид на море. Работает только с мая по октябрь.
   zh-Hans: >-
-    这家位于亚勒卡瓦克游艇码头的日本餐厅入选米其林指南，主打寿司和炉端烧。气氛更像夜店而非安静的餐厅，设有鸡尾酒吧，海景开阔。仅5月至10月营业。
+    这家位于亚勒卡瓦克游艇码头的日本餐厅主打寿司和炉端烧。气氛更像夜店而非安静的餐厅，设有鸡尾酒吧，海景开阔。仅5月至10月营业。
 sourceIds: [michelin-zuma-bodrum]
 lastChecked: 2027-01-11
 pictures: [restaurant-fine-dining]
@@ -30,7 +30,7 @@ phone: '+90 252 385 48 07'
 website: https://zumarestaurant.com/locations/bodrum/
 hoursText:
   en: >-
-    May to October, as listed in January 2027.
+    May to October, as of January 2027.
   de: >-
     Mai bis Oktober, Stand Januar 2027.
   tr: >-

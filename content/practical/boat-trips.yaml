@@ -16,7 +16,7 @@ text:
 
     Auf vielen Gruppenbooten läuft laute Musik; fragen Sie vor dem Bezahlen nach oder mieten Sie für den Tag ein kleines Boot mit Kapitän. Nehmen Sie für die Kiesbuchten Badeschuhe mit.
   tr: |-
-    Günlük tur tekneleri Bodrum’da kalenin yanından ve Kumbahçe’den, çoğunlukla 09.00 ile 11.00 arasında kalkar. Tipik bir tur yaklaşık sekiz saat sürer ve Akvaryum Koyu, Karaada gibi beş yerde yüzme molası verir. Bazıları doğuya, Orak Adası’na gider; öğle yemeği teknede yenir. Yalıkavak ve Gündoğan’ın da kendi tekneleri vardır.
+    Günlük tur tekneleri Bodrum’da kalenin yanından ve Kumbahçe’den, çoğunlukla 09:00 ile 11:00 arasında kalkar. Tipik bir tur yaklaşık sekiz saat sürer ve Akvaryum Koyu, Karaada gibi beş yerde yüzme molası verir. Bazıları doğuya, Orak Adası’na gider; öğle yemeği teknede yenir. Yalıkavak ve Gündoğan’ın da kendi tekneleri vardır.
 
     Tur teknelerinin birçoğunda yüksek sesle müzik çalınır; ödemeden önce sorun ya da günlük olarak kaptanlı küçük bir tekne kiralayın. Çakıllı koylar için deniz ayakkabısı alın.
   ru: |-

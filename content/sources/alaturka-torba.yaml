@@ -1,3 +1,3 @@
-title: Torba – einst Heimat der Mittelmeer-Mönchsrobbe
+title: Torba, once home of the monk seal (Alaturka, in German)
 url: https://alaturka.info/de/tuerkei/tuerkische-aegaeis/124-torba/amp
 retrieved: 2027-01-11

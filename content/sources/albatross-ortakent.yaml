@@ -1,3 +1,3 @@
-title: Ortakent und Yahsi (Bodrum Albatross)
+title: Ortakent and Yahşi (Bodrum Albatross, in German)
 url: https://bodrum-albatross.com/de/bodrum-regionen/ortakent-yahsi-de.html
 retrieved: 2027-01-11

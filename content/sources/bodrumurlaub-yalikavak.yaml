@@ -1,3 +1,3 @@
-title: Yalikavak (Bodrumurlaub.com)
+title: Yalıkavak (Bodrumurlaub, in German)
 url: http://bodrumurlaub.com/yalikavak.html
 retrieved: 2027-01-11

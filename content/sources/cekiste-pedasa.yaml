@@ -1,3 +1,3 @@
-title: Pedasa (Çekişte)
+title: Pedasa (Çekiste)
 url: https://www.cekiste.com/pedasa
 retrieved: 2027-01-11

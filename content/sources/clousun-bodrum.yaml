@@ -1,3 +1,3 @@
-title: Bodrum, das St. Tropez der Türkei
+title: Bodrum, the St Tropez of Türkiye (Clousun, in German)
 url: https://clousun.de/bodrum-das-st-tropez-der-tuerkei/
 retrieved: 2027-01-11

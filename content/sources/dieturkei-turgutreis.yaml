@@ -1,3 +1,3 @@
-title: Bodrum Turgutreis (dieturkei.com)
+title: Turgutreis (dieturkei.com, in German)
 url: https://dieturkei.com/de/travel/bodrum-turgutreis.aspx
 retrieved: 2027-01-11

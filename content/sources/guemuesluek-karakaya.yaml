@@ -1,3 +1,3 @@
-title: Das Gebirgsdorf Karakaya (guemuesluek.de)
+title: The mountain village of Karakaya (guemuesluek.de, in German)
 url: https://www.guemuesluek.de/deutsch/karakaya/
 retrieved: 2027-01-11

@@ -1,3 +1,3 @@
-title: The Bodrum Mausoleum Museum (earlier version)
+title: The Bodrum Mausoleum Museum (Holidays to Bodrum)
 url: http://www.holidaystobodrum.com/bodrum-mausoleum/
 retrieved: 2027-01-11

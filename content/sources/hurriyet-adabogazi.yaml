@@ -1,3 +1,3 @@
-title: Bodrum'da yürüyüş zamanı
+title: 'Time to walk in Bodrum: Adaboğazı (Hürriyet, in Turkish)'
 url: https://hurriyet.com.tr/seyahat/bodrumda-yuruyus-zamani-40969623
 retrieved: 2027-01-11

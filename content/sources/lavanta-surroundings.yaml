@@ -1,3 +1,3 @@
-title: Yalıkavak ve Lavanta'nın çevresi
+title: Around Yalıkavak (Lavanta Hotel, in Turkish)
 url: http://www.lavanta.com/turkce/page.asp?id=7
 retrieved: 2027-01-11

@@ -1,4 +1,4 @@
-title: Muğla Bodrum Turgutreis
-url: http://ozer-rayman.blogspot.com/2009/06/mugla-bodrum-turgutreis.html?showComment=1456998453393
+title: Turgutreis (ozer-rayman.blogspot.com, in Turkish)
+url: http://ozer-rayman.blogspot.com/2009/06/mugla-bodrum-turgutreis.html
 retrieved: 2027-01-11
 publishedYear: 2009

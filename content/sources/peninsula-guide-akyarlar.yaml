@@ -1,3 +1,3 @@
-title: Travel Guide Akyarlar
+title: Travel Guide Akyarlar (bodrumpeninsulaguide.com)
 url: http://bodrumpeninsulaguide.com/akyarlar/
 retrieved: 2027-01-11

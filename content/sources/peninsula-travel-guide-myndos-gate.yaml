@@ -1,3 +1,3 @@
-title: Sightseeing at Myndos Gate
+title: Sightseeing at Myndos Gate (bodrumpeninsulatravelguide.co.uk)
 url: https://bodrumpeninsulatravelguide.co.uk/myndos-gate-bodrum
 retrieved: 2027-01-11

@@ -1,3 +1,3 @@
-title: holidays 0.105, Türkiye calendar
+title: Public holidays in Türkiye (holidays 0.105, an open calendar)
 url: https://github.com/vacanza/holidays/
 retrieved: 2027-01-11

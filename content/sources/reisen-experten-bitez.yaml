@@ -1,3 +1,3 @@
-title: Bitez (Reisen-Experten)
+title: Bitez (Reisen-Experten, in German)
 url: https://www.reisen-experten.de/reiseinformationen/reiseziele/europa-130/turkei/turkische-agais/urlaubsorte-291/bitez/
 retrieved: 2027-01-11

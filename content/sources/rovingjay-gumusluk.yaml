@@ -1,3 +1,3 @@
-title: Day of Rest
+title: 'Day of Rest: Gümüşlük (Roving Jay)'
 url: http://www.rovingjay.com/day-of-rest-from-house-hunting/
 retrieved: 2027-01-11

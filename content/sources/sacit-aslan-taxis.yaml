@@ -1,3 +1,3 @@
-title: Bodrum’da şimdi de “korsan taksi” krizi (Sacit Aslan)
+title: Unlicensed taxis in Bodrum (Sacit Aslan, in Turkish)
 url: https://sacitaslan.com/bodrumda-simdi-de-korsan-taksi-krizi-haberi-585275
 retrieved: 2027-01-11

@@ -1,3 +1,3 @@
-title: Kargı (Camel) Cove anchorage
+title: Kargı (Camel) Cove anchorage (sail-friend.club)
 url: https://sail-friend.club/listings/kargi-camel-cove-anchorage/
 retrieved: 2027-01-11

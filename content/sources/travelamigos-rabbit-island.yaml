@@ -1,4 +1,4 @@
-title: Tavşan Adası/Haseninsel, Gümüşlük (Travelamigos)
-url: https://travelamigos.de/forum/türkei-reiseforum/reisetipps-türkei/12173-tavşan-adası-haseninsel-gümüşlük/?s=cdf069ece11748133aaadbd76c179b58e8c8ffd0
+title: Rabbit Island, Gümüşlük (Travelamigos, in German)
+url: https://travelamigos.de/forum/türkei-reiseforum/reisetipps-türkei/12173-tavşan-adası-haseninsel-gümüşlük/
 retrieved: 2027-01-11
 publishedYear: 2013

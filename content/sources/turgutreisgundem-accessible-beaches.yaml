@@ -1,3 +1,3 @@
-title: Bodrum'un engelsiz plajları çoğalıyor
+title: More accessible beaches in Bodrum (Turgutreis Gündem, in Turkish)
 url: https://turgutreisgundem.com/bodrumun-engelsiz-plajlari-cogaliyor
 retrieved: 2027-01-11

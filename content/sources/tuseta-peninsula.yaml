@@ -1,3 +1,3 @@
-title: Exploring the Bodrum Peninsula
+title: Exploring the Bodrum Peninsula (tuseta.com)
 url: https://www.tuseta.com/en/blog
 retrieved: 2027-01-11

@@ -21,5 +21,5 @@ venue:
   tr: Dibeklihan ve diğer mekânlar
   ru: Дибеклихан и другие площадки
   zh-Hans: Dibeklihan 等场地
-usualMonths: [6]
+usualMonths: [6, 9]
 sourceIds: [bodrumhabermerkezi-jazz, hurriyet-jazz]

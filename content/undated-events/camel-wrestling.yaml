@@ -6,15 +6,15 @@ title:
   zh-Hans: 博德鲁姆骆驼摔跤节
 description:
   en: >-
-    Camels parade through town and wrestle the next day, usually on a weekend early in the month. In 2025 it was held on 4–5 January.
+    Camels parade through town and wrestle the next day, usually on a weekend in early January. In 2025 it was held on 4–5 January.
   de: >-
-    Die Kamele ziehen durch die Stadt und ringen am Tag darauf, meist an einem Wochenende zu Monatsbeginn. 2025 fand das Fest am 4. und 5. Januar statt.
+    Die Kamele ziehen durch die Stadt und ringen am Tag darauf, meist an einem Wochenende Anfang Januar. 2025 fand das Fest am 4. und 5. Januar statt.
   tr: >-
-    Develer önce şehirde geçit yapar, ertesi gün güreşir; genellikle ayın başındaki bir hafta sonuna denk gelir. 2025’te 4–5 Ocak’ta yapıldı.
+    Develer önce şehirde geçit yapar, ertesi gün güreşir; genellikle ocak başındaki bir hafta sonuna denk gelir. 2025’te 4–5 Ocak’ta yapıldı.
   ru: >-
-    Верблюдов проводят по городу, а на следующий день они борются; обычно это выходные в начале месяца. В 2025 году фестиваль прошёл 4–5 января.
+    Верблюдов проводят по городу, а на следующий день они борются; обычно это выходные в начале января. В 2025 году фестиваль прошёл 4–5 января.
   zh-Hans: >-
-    骆驼先在城中巡游，次日进行摔跤，通常安排在月初的周末。2025年于1月4日至5日举行。
+    骆驼先在城中巡游，次日进行摔跤，通常安排在1月初的周末。2025年于1月4日至5日举行。
 venue:
   en: Kızılağaç arena
   de: Arena Kızılağaç

@@ -6,15 +6,15 @@ title:
   zh-Hans: 图尔古特·雷斯纪念活动
 description:
   en: >-
-    The town remembers the Ottoman admiral whose name it bears. One undated list gives 23 June.
+    The town remembers the Ottoman admiral whose name it bears. The commemoration has fallen on 23 June in the past.
   de: >-
-    Der Ort erinnert an den osmanischen Admiral, dessen Namen er trägt. Eine undatierte Liste nennt den 23. Juni.
+    Der Ort erinnert an den osmanischen Admiral, dessen Namen er trägt. Früher fand das Fest am 23. Juni statt.
   tr: >-
-    Belde, adını taşıdığı Osmanlı amiralini anar. Tarihsiz bir listede 23 Haziran olarak geçiyor.
+    Belde, adını taşıdığı Osmanlı amiralini anar. Geçmişte 23 Haziran’da yapılmıştır.
   ru: >-
-    Город вспоминает османского адмирала, чьё имя он носит. В одном списке без даты указано 23 июня.
+    Город вспоминает османского адмирала, чьё имя он носит. В прошлом праздник проходил 23 июня.
   zh-Hans: >-
-    小镇以这位奥斯曼海军将领命名，每年举行活动纪念他。一份未注明年份的列表给出的日期是6月23日。
+    小镇以这位奥斯曼海军将领命名，每年举行活动纪念他。往年曾在6月23日举行。
 venue:
   en: Turgutreis
   de: Turgutreis

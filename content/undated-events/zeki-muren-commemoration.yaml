@@ -16,7 +16,7 @@ description:
   zh-Hans: >-
     歌迷们在这位歌唱家的故居相聚。据2018年的信息，纪念仪式于每年9月24日和12月6日举行。
 venue:
-  en: Zeki Müren Art Museum
+  en: Zeki Müren Arts Museum
   de: Zeki-Müren-Kunstmuseum
   tr: Zeki Müren Sanat Müzesi
   ru: Дом-музей Зеки Мюрена
