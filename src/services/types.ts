@@ -53,6 +53,7 @@ export type Services = {
   location: LocationSource;
   MapView: ComponentType<MapViewProps>;
   weather: WeatherSource;
-  guideClient: GuideClient;
+  /** Undefined in a build without a guide URL, which never checks for updates. */
+  guideClient?: GuideClient;
   guideFileStore: GuideFileStore;
 };

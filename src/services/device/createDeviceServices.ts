@@ -32,7 +32,7 @@ export function createDeviceServices(): Services {
       refererUrl: process.env.EXPO_PUBLIC_YANDEX_MAPS_REFERER,
     }),
     weather: createOpenMeteoSource(),
-    guideClient: createHttpGuideClient(guideBaseUrl),
+    guideClient: guideBaseUrl === undefined ? undefined : createHttpGuideClient(guideBaseUrl),
     guideFileStore: deviceGuideFileStore,
   };
 }
