@@ -3,6 +3,7 @@ import * as v from 'valibot';
 /** The format of `guide.json` that this app reads and that the build writes. */
 export const GUIDE_SCHEMA_VERSION = 1;
 export const GUIDE_FILE_NAME = 'guide.json';
+export const MANIFEST_FILE_NAME = 'manifest.json';
 
 export const MAX_MANIFEST_BYTES = 64 * 1024;
 export const MAX_FILE_COUNT = 20;
