@@ -1,29 +1,42 @@
-import { type ReactElement, useState } from 'react';
+import Constants from 'expo-constants';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { LanguageSheet } from '../features/common/LanguageSheet';
-import { LANGUAGE_NAMES } from '../i18n/languageNames';
+import { ChangeWarning } from '../features/common/ChangeWarning';
+import { AboutCard } from '../features/settings/AboutCard';
+import { GuideCard } from '../features/settings/GuideCard';
+import { PreferencesCard } from '../features/settings/PreferencesCard';
 import { useLocalization } from '../i18n/LocalizationProvider';
-import { ContentCard } from '../ui/ContentCard';
-import { ListRow } from '../ui/ListRow';
+import { spacing } from '../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { NoticeBanner } from '../ui/NoticeBanner';
 import { ScreenLayout } from '../ui/ScreenLayout';
 import { ScreenScrollView } from '../ui/ScreenScrollView';
+import { SectionHeading } from '../ui/SectionHeading';
 
 export function SettingsScreen(): ReactElement {
-  const { t, language } = useLocalization();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { t } = useLocalization();
+  const appVersion = Constants.expoConfig?.version;
   return (
     <ScreenLayout title={t('tabs.settings')}>
       <ScreenScrollView>
-        <ContentCard>
-          <ListRow
-            icon="language"
-            label={t('common.language')}
-            description={LANGUAGE_NAMES[language]}
-            onPress={() => setIsSheetOpen(true)}
-          />
-        </ContentCard>
+        <PreferencesCard />
+        <SectionHeading title={t('settings.guide')} />
+        <GuideCard />
+        <ChangeWarning />
+        <SectionHeading title={t('settings.about')} />
+        <AboutCard />
+        <NoticeBanner tone="info" icon="smartphone" message={t('settings.noBackup')} />
+        {appVersion !== undefined && (
+          <AppText variant="caption" color="textSecondary" style={styles.appVersion}>
+            {t('settings.appVersion', { version: appVersion })}
+          </AppText>
+        )}
       </ScreenScrollView>
-      {isSheetOpen && <LanguageSheet onClose={() => setIsSheetOpen(false)} />}
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  appVersion: { marginTop: spacing.sm, textAlign: 'center' },
+});
