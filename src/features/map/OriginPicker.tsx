@@ -1,0 +1,55 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useGuideIndex } from '../../hooks/useGuideIndex';
+import { useLocalization } from '../../i18n/LocalizationProvider';
+import { spacing } from '../../theme/tokens';
+import { AppText } from '../../ui/AppText';
+import { Icon } from '../../ui/Icon';
+import { type Option, OptionSheet } from '../../ui/OptionSheet';
+import { TouchTarget } from '../../ui/TouchTarget';
+import { useAreaName } from '../common/useAreaName';
+import type { DistanceOrigin } from './useDistanceOrigin';
+
+/** Names the point that the list is sorted from, and offers the user's position and the areas. */
+export function OriginPicker({ origin }: { origin: DistanceOrigin }): ReactElement {
+  const { t, localize } = useLocalization();
+  const { guide } = useGuideIndex();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const originName = useAreaName(origin.areaId) ?? t('map.location.mine');
+  const options: Option<string | undefined>[] = [
+    { value: undefined, label: t('map.location.mine'), icon: 'my-location' },
+    ...guide.areas.map((area) => ({ value: area.id, label: localize(area.name), icon: 'place' as const })),
+  ];
+  return (
+    <>
+      <TouchTarget
+        aria-label={`${t('map.nearestTo')} ${originName}`}
+        onPress={() => setIsSheetOpen(true)}
+        style={styles.row}
+      >
+        <AppText color="textSecondary" style={styles.text}>
+          {t('map.nearestTo')}{' '}
+          <AppText variant="bodyStrong" color="primary">
+            {originName}
+          </AppText>
+        </AppText>
+        <Icon name="arrow-drop-down" color="primary" />
+      </TouchTarget>
+      {isSheetOpen && (
+        <OptionSheet
+          title={t('map.measureFrom')}
+          options={options}
+          selectedValue={origin.areaId}
+          onSelect={(areaId) => (areaId === undefined ? origin.selectUserPosition() : origin.selectArea(areaId))}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.xs },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,123 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useMemo, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useLocalization } from '../../i18n/LocalizationProvider';
+import type { Place } from '../../lib/guide/schema';
+import { sortByDistance } from '../../lib/map/sortByDistance';
+import { useRootNavigation } from '../../navigation/useRootNavigation';
+import { useTheme } from '../../theme/ThemeProvider';
+import { contentColumn, spacing } from '../../theme/tokens';
+import { EmptyStateView } from '../../ui/EmptyStateView';
+import { IconButton } from '../../ui/IconButton';
+import { PANEL_HEIGHT, PANEL_OVERLAP } from './mapLayout';
+import { MapPlaceRow } from './MapPlaceRow';
+import { OriginPicker } from './OriginPicker';
+import { PanelHeader, StatusHeader } from './PanelHeader';
+import { PlaceCard } from './PlaceCard';
+import type { DistanceOrigin } from './useDistanceOrigin';
+import type { MapSelection } from './useMapSelection';
+import type { StreetMapStatus } from './useStreetMapStatus';
+
+type Props = { status: StreetMapStatus; selection: MapSelection; origin: DistanceOrigin };
+
+/** Everything under the map: its status, the selected place or cluster, and the places by distance. */
+export function PlacePanel({ status, selection, origin }: Props): ReactElement {
+  const { colors } = useTheme();
+  const { t } = useLocalization();
+  const navigation = useRootNavigation();
+  const insets = useSafeAreaInsets();
+  const { category, places, selectedPlaces, clearSelection } = selection;
+  const selectedPlace = selectedPlaces.length === 1 ? selectedPlaces[0] : undefined;
+  const isClusterSelected = selectedPlaces.length > 1;
+
+  // The list is open without the street map and closed with it, until the user toggles it.
+  const [listChoice, setListChoice] = useState<boolean>();
+  const isListOpen = listChoice ?? (status.isUnavailable || places.length === 0);
+  const listedPlaces = isClusterSelected ? selectedPlaces : places;
+  const sortedPlaces = useMemo(
+    () => sortByDistance(listedPlaces, origin.coordinates),
+    [listedPlaces, origin.coordinates],
+  );
+  const hasList = isListOpen || isClusterSelected;
+
+  function openPlace(place: Place): void {
+    navigation.navigate('PlaceDetail', { placeId: place.id });
+  }
+
+  const header = isClusterSelected ? (
+    <View style={styles.clusterHeader}>
+      <PanelHeader title={t('map.placesHere', { count: selectedPlaces.length })}>
+        <IconButton icon="close" color="textSecondary" label={t('common.close')} onPress={clearSelection} />
+      </PanelHeader>
+    </View>
+  ) : (
+    <>
+      {(!selectedPlace || status.isUnavailable || isListOpen) && (
+        <StatusHeader
+          status={status}
+          placeCount={places.length}
+          isListOpen={isListOpen}
+          onToggleList={() => setListChoice(!isListOpen)}
+        />
+      )}
+      {selectedPlace && (
+        <PlaceCard
+          place={selectedPlace}
+          distance={origin.areaId === undefined ? origin.formatDistanceTo(selectedPlace) : undefined}
+          onOpen={() => openPlace(selectedPlace)}
+          onClose={clearSelection}
+        />
+      )}
+      {isListOpen && places.length > 0 && <OriginPicker origin={origin} />}
+    </>
+  );
+
+  return (
+    <View
+      style={[
+        hasList ? styles.openPanel : styles.closedPanel,
+        status.phase === 'ready' ? styles.belowStreetMap : styles.overCoastline,
+        { backgroundColor: colors.background, borderColor: colors.border },
+        { paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      {hasList ? (
+        <FlashList
+          // A new filter or selection starts at the top, where the card is.
+          key={[category, selectedPlaces[0]?.id, selectedPlaces.length].join()}
+          testID="map-place-list"
+          data={sortedPlaces}
+          keyExtractor={(place) => place.id}
+          maintainVisibleContentPosition={{ disabled: true }}
+          renderItem={({ item: place }) => (
+            <MapPlaceRow place={place} distance={origin.formatDistanceTo(place)} onPress={() => openPlace(place)} />
+          )}
+          ListHeaderComponent={header}
+          ListEmptyComponent={
+            <EmptyStateView
+              icon="search-off"
+              title={t('common.noPlacesMatch')}
+              action={{ label: t('map.showAllPlaces'), onPress: () => selection.selectCategory(undefined) }}
+            />
+          }
+          contentContainerStyle={styles.content}
+        />
+      ) : (
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          {header}
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  openPanel: { height: PANEL_HEIGHT },
+  closedPanel: { maxHeight: PANEL_HEIGHT },
+  belowStreetMap: { borderTopWidth: 1 },
+  overCoastline: { borderTopLeftRadius: PANEL_OVERLAP, borderTopRightRadius: PANEL_OVERLAP, overflow: 'hidden' },
+  content: { ...contentColumn, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  clusterHeader: { paddingBottom: spacing.xs },
+});

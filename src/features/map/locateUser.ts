@@ -1,0 +1,38 @@
+import { type Coordinates, REGION_BOUNDS } from '../../lib/geo/coordinates';
+import { isWithinBounds } from '../../lib/map/bounds';
+import type { LocationSource } from '../../services/locationSource';
+
+const POSITION_TIMEOUT_MILLISECONDS = 10_000;
+
+export type UserPosition = Coordinates & { isApproximate: boolean };
+
+export type LocationResult =
+  { status: 'found'; position: UserPosition } | { status: 'denied' | 'switchedOff' | 'unavailable' | 'outsideRegion' };
+
+/** Never rejects. The timeout starts after the permission dialog has closed. */
+export async function locateUser(source: LocationSource, canShowDialog: boolean): Promise<LocationResult> {
+  try {
+    // iOS reports the permission as denied while location is switched off, so this check comes first.
+    if (!(await source.isSwitchedOn())) return { status: 'switchedOff' };
+    const permission = await (canShowDialog ? source.requestPermission() : source.getPermission());
+    if (permission === 'denied') return { status: 'denied' };
+    const position = await getPositionInTime(source);
+    if (!isWithinBounds(position, REGION_BOUNDS)) return { status: 'outsideRegion' };
+    return { status: 'found', position: { ...position, isApproximate: permission === 'approximate' } };
+  } catch {
+    return { status: 'unavailable' };
+  }
+}
+
+function getPositionInTime(source: LocationSource): Promise<Coordinates> {
+  return new Promise((resolve, reject) => {
+    const timeoutId = setTimeout(
+      () => reject(new Error(`getPosition did not settle within ${POSITION_TIMEOUT_MILLISECONDS} ms`)),
+      POSITION_TIMEOUT_MILLISECONDS,
+    );
+    source
+      .getPosition()
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timeoutId));
+  });
+}
