@@ -7,6 +7,8 @@ export async function applyVariant(page: Page, session: CDPSession, variant: Var
   await page.setViewportSize(variant.viewport);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: variant.safeAreaInsets });
   await page.emulateMedia({ colorScheme: variant.colorScheme });
+  // Chromium reports the new colour scheme with the next frame, and not at all if a render reads it first.
+  await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(resolve)));
   await page.evaluate(setDeviceLanguage, variant.languageTag);
   await page.evaluate(setFontScale, variant.fontScale);
 }
