@@ -67,7 +67,7 @@ export async function launchApp({
 
   async function mountApp() {
     render(<App services={services} />);
-    await screen.findAllByRole('tab');
+    await screen.findAllByRole('tab', { includeHiddenElements: true });
     await act(async () => {});
   }
 
