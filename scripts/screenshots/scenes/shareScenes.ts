@@ -1,3 +1,102 @@
-import type { Scene } from '../scene';
+import type { Page } from '@playwright/test';
 
-export const shareScenes: Scene[] = [];
+import { updateStop } from '../../../src/lib/plan/editPlan';
+import type { Plan } from '../../../src/lib/plan/schema';
+import { createPlanLink } from '../../../src/lib/share/planLink';
+import { enterText, selectTab, setConditions, tapControl } from '../appDriver';
+import { createItineraryPlan, createPlaceListPlan } from '../samplePlans';
+import type { Scene } from '../scene';
+import { createEditorScene } from './planScenes';
+
+const itineraryPlan = createItineraryPlan('ancient-halicarnassus', { date: '2027-07-10', returnTime: '13:30' });
+const plan = updateStop(itineraryPlan, itineraryPlan.stops[2]!.id, { note: 'Tickets are at the side gate' });
+const { url } = createPlanLink(plan);
+
+const longNotesPlan = { ...plan, stops: plan.stops.map((stop) => ({ ...stop, note: '带上水和帽子。'.repeat(70) })) };
+const unknownPlacePlan = {
+  ...plan,
+  stops: plan.stops.map((stop, index) => (index === 0 ? { ...stop, placeId: 'added-later' } : stop)),
+};
+const dinnerPlan = createPlaceListPlan(['limon-gumusluk'], {
+  title: 'Sunset dinner',
+  date: plan.date,
+  startTime: '19:30',
+});
+const eveningPlan = createPlaceListPlan(['bodrum-windmills', 'mausoleum', 'bitez-beach'], {
+  date: plan.date,
+  startTime: '16:45',
+  returnTime: '20:45',
+});
+
+async function openImport(page: Page): Promise<void> {
+  await selectTab(page, 'Plans');
+  await tapControl(page, 'Import');
+}
+
+async function importText(page: Page, text: string): Promise<void> {
+  await openImport(page);
+  await enterText(page, 'Message or link', text);
+  await tapControl(page, 'Preview');
+}
+
+/** Returns a scene that starts on Home at `time` in Bodrum on the plans' date and taps each of `controlNames`. */
+function createTodayScene(name: string, time: string, plans: Plan[], ...controlNames: (string | RegExp)[]): Scene {
+  return {
+    name,
+    plans,
+    conditions: { fixedTime: `${plan.date}T${time}+03:00` },
+    async prepare(page) {
+      for (const controlName of controlNames) await tapControl(page, controlName);
+    },
+  };
+}
+
+const TODAY_CARD = /^Today: /;
+const DELAY_CONTROLS = ["I'm running late", /^\+45 min/];
+
+export const shareScenes: Scene[] = [
+  createEditorScene({ name: 'share-sheet', plans: [plan] }, 'Share'),
+  createEditorScene({ name: 'share-sheet-message', plans: [plan], scrollOffset: 2000 }, 'Share'),
+  createEditorScene({ name: 'share-sheet-long-notes', plans: [longNotesPlan] }, 'Share'),
+  createEditorScene({ name: 'share-link-copied', plans: [plan] }, 'Share', 'Copy link'),
+  createEditorScene({ name: 'share-export-undated', plans: [{ ...plan, date: undefined }] }, 'More'),
+  { name: 'share-import', prepare: openImport },
+  { name: 'share-import-error', prepare: (page) => importText(page, `See you at nine!\n${url.slice(0, 160)}`) },
+  { name: 'share-preview', prepare: (page) => importText(page, url) },
+  { name: 'share-preview-unknown-place', prepare: (page) => importText(page, createPlanLink(unknownPlacePlan).url) },
+  {
+    name: 'share-preview-save-failed',
+    async prepare(page) {
+      await importText(page, url);
+      await setConditions(page, { isStorageFull: true });
+      await tapControl(page, 'Save copy');
+    },
+  },
+  {
+    name: 'share-link-unreadable',
+    async prepare(page) {
+      await page.goto('/plan#WzEs');
+      await page.getByText("This plan link can't be read").waitFor({ timeout: 120_000 });
+    },
+  },
+  createTodayScene('today-card-before-start', '07:50', [plan]),
+  createTodayScene('today-card-two-plans', '10:10', [plan, dinnerPlan]),
+  { ...createTodayScene('today-card-delayed', '17:20', [eveningPlan], ...DELAY_CONTROLS), scrollOffset: 200 },
+  createTodayScene('today-card-finished', '15:00', [plan]),
+  createTodayScene('today-visiting', '10:10', [plan], TODAY_CARD),
+  createTodayScene('today-travelling', '09:10', [plan], TODAY_CARD),
+  createTodayScene('today-delay-sheet', '17:20', [eveningPlan], TODAY_CARD, "I'm running late"),
+  createTodayScene('today-delayed', '17:20', [eveningPlan], TODAY_CARD, ...DELAY_CONTROLS),
+  {
+    ...createTodayScene('today-delayed-timeline', '17:20', [eveningPlan], TODAY_CARD, ...DELAY_CONTROLS),
+    scrollOffset: 2000,
+  },
+  createTodayScene('today-finished', '15:00', [plan], TODAY_CARD),
+  {
+    ...createTodayScene('today-date-passed', '15:00', [plan]),
+    async prepare(page) {
+      await tapControl(page, TODAY_CARD);
+      await setConditions(page, { fixedTime: '2027-07-12T09:00+03:00' });
+    },
+  },
+];

@@ -52,7 +52,7 @@ export function SharePlanSheet({ plan, onClose }: Props): ReactElement {
           <NoticeBanner tone="info" message={t('share.longMessage')} />
         )}
         <View style={styles.buttons}>
-          <ActionButton icon="share" label={t('share.send')} onPress={sendMessage} style={styles.button} />
+          <ActionButton icon="ios-share" label={t('share.send')} onPress={sendMessage} style={styles.button} />
           <ActionButton
             variant="tonal"
             icon="link"

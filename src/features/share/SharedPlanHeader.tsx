@@ -19,7 +19,7 @@ export function SharedPlanHeader({ plan }: { plan: SharedPlan }): ReactElement {
         {plan.date && <IconLabel variant="body" icon="event" label={formatDate(plan.date, 'weekdayFull')} />}
         <IconLabel variant="body" icon={MODE_ICONS[plan.mode]} label={t(`modes.${plan.mode}`)} />
         {plan.returnTime && (
-          <IconLabel variant="body" icon="keyboard-return" label={t('share.backBy', { time: plan.returnTime })} />
+          <IconLabel variant="body" icon="alarm" label={t('share.backBy', { time: plan.returnTime })} />
         )}
       </View>
     </View>
