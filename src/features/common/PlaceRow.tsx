@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import type { Place } from '../../lib/guide/schema';
@@ -9,6 +9,9 @@ import { ContentCard } from '../../ui/ContentCard';
 import { TouchTarget } from '../../ui/TouchTarget';
 import { GuidePicture } from './GuidePicture';
 import { useAreaName } from './useAreaName';
+
+/** Below this window width, divided by the text scale, the thumbnail would force breaks inside words. */
+const MIN_SCALED_WIDTH_FOR_THUMBNAIL = 240;
 
 type Props = PropsWithChildren<{
   place: Place;
@@ -22,11 +25,13 @@ type Props = PropsWithChildren<{
 /** A place in a list. The children are drawn under its name and area. */
 export function PlaceRow({ place, detail, trailing, onPress, children }: Props): ReactElement {
   const { localize } = useLocalization();
+  const { width, fontScale } = useWindowDimensions();
+  const hasThumbnail = width / fontScale >= MIN_SCALED_WIDTH_FOR_THUMBNAIL;
   const subtitle = [useAreaName(place.areaId), detail].filter(Boolean).join(' · ');
   return (
     <ContentCard style={styles.row}>
       <TouchTarget onPress={onPress} style={[styles.row, styles.target]}>
-        <GuidePicture photos={place.photos} size="thumbnail" style={styles.thumbnail} />
+        {hasThumbnail && <GuidePicture photos={place.photos} size="thumbnail" style={styles.thumbnail} />}
         <View style={styles.text}>
           <AppText variant="bodyStrong">{localize(place.name)}</AppText>
           <AppText variant="caption" color="textSecondary">
