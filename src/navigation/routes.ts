@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Category, Event, PracticalTopic } from '../lib/guide/schema';
-import type { PlanStop } from '../lib/plan/schema';
+import type { PlaceSnapshot } from '../lib/plan/schema';
 
 export type ExploreStackParams = {
   Home: undefined;
@@ -23,7 +23,7 @@ export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   PlaceDetail: { placeId: string };
   /** `placeSnapshot` is shown when the guide no longer lists the place. */
-  DriverCard: { placeId: string; placeSnapshot?: PlanStop['placeSnapshot'] };
+  DriverCard: { placeId: string; placeSnapshot?: PlaceSnapshot };
   PracticalGuide: { section?: PracticalTopic['section'] } | undefined;
   ItineraryDetail: { itineraryId: string };
   PlanEditor: { planId: string };
