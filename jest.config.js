@@ -8,6 +8,7 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   '@expo',
   '@react-navigation',
   'standard-navigation',
+  '@gorhom/bottom-sheet',
   '@shopify/flash-list',
   '@tamagui/font-inter',
   'uuid',
