@@ -48,6 +48,7 @@ export function CategoryListScreen({
     >
       <PlaceList
         places={matchingPlaces}
+        filteredFacilityTypes={filters.facilityTypes}
         onScroll={({ nativeEvent }) => setIsHeadingVisible(nativeEvent.contentOffset.y < textVariants.title.lineHeight)}
         ListHeaderComponent={
           <View style={styles.header}>

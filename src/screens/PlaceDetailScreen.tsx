@@ -48,8 +48,8 @@ export function PlaceDetailScreen({ route }: RootScreenProps<'PlaceDetail'>): Re
     >
       <PlaceHeading place={place} />
       {place.isBoatOnly && <NoticeBanner tone="info" icon="directions-boat" message={t('directions.boatOnly.title')} />}
-      <AppText>{localize(place.description)}</AppText>
       <PlaceShortcuts place={place} />
+      <AppText>{localize(place.description)}</AppText>
       <FacilitySection facilities={place.facilities} />
       {getSourcedGuidance(place, guideIndex).map((guidance, index) => (
         <GuidanceSection key={index} guidance={guidance} />

@@ -3,7 +3,7 @@ import { memo, type ReactElement, type Ref } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useLocalization } from '../../i18n/LocalizationProvider';
-import type { Place } from '../../lib/guide/schema';
+import type { FacilityType, Place } from '../../lib/guide/schema';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { spacing } from '../../theme/tokens';
 import { useScrollContentStyle } from '../../ui/useScrollContentStyle';
@@ -18,18 +18,21 @@ type Props = Pick<
   places: readonly Place[];
   /** Names each place's category, for a list that mixes them. */
   showsCategory?: boolean;
+  filteredFacilityTypes?: readonly FacilityType[];
   ref?: Ref<FlashListRef<Place>>;
 };
 
 /** A virtualised list of places that open Place Detail. */
-export function PlaceList({ places, showsCategory = false, ...listProps }: Props): ReactElement {
+export function PlaceList({ places, showsCategory = false, filteredFacilityTypes, ...listProps }: Props): ReactElement {
   const contentStyle = useScrollContentStyle();
   return (
     <FlashList
       {...listProps}
       data={places}
       keyExtractor={(place) => place.id}
-      renderItem={({ item }) => <PlaceListItem place={item} showsCategory={showsCategory} />}
+      renderItem={({ item }) => (
+        <PlaceListItem place={item} showsCategory={showsCategory} filteredFacilityTypes={filteredFacilityTypes} />
+      )}
       // Otherwise the list scrolls to follow a row that a new query or filter has moved.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
@@ -39,9 +42,13 @@ export function PlaceList({ places, showsCategory = false, ...listProps }: Props
   );
 }
 
-type ItemProps = { place: Place; showsCategory: boolean };
+type ItemProps = Pick<Props, 'showsCategory' | 'filteredFacilityTypes'> & { place: Place };
 
-const PlaceListItem = memo(function PlaceListItem({ place, showsCategory }: ItemProps): ReactElement {
+const PlaceListItem = memo(function PlaceListItem({
+  place,
+  showsCategory,
+  filteredFacilityTypes,
+}: ItemProps): ReactElement {
   const { t } = useLocalization();
   const navigation = useRootNavigation();
 
@@ -58,7 +65,7 @@ const PlaceListItem = memo(function PlaceListItem({ place, showsCategory }: Item
         trailing={<FavouriteButton place={place} />}
         onPress={openPlace}
       >
-        <FacilitySummary facilities={place.facilities} />
+        <FacilitySummary facilities={place.facilities} filteredTypes={filteredFacilityTypes} />
       </PlaceRow>
     </View>
   );

@@ -36,5 +36,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.sm,
   },
   outline: { borderStyle: 'dashed' },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });
