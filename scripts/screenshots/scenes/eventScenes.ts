@@ -33,7 +33,7 @@ export const eventScenes: Scene[] = [
     conditions: { fixedTime: '2027-05-18T10:00+03:00' },
     prepare: (page) => filterEvents(page, 'Holidays'),
   },
-  { name: 'events-undated', prepare: (page) => filterEvents(page, 'Festivals'), scrollOffset: 280 },
+  { name: 'events-undated', prepare: (page) => filterEvents(page, 'Festivals'), scrollOffset: 300 },
   { name: 'events-empty', conditions: AFTER_LAST_EVENT, prepare: openEvents },
   { name: 'practical-transport', prepare: (page) => tapControl(page, /^Getting around/) },
   {

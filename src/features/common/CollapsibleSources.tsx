@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import { useTheme } from '../../theme/ThemeProvider';
-import { spacing } from '../../theme/tokens';
+import { radii, spacing } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { TouchTarget } from '../../ui/TouchTarget';
@@ -15,21 +15,30 @@ export function CollapsibleSources({ sourceIds }: { sourceIds: readonly string[]
   const { t } = useLocalization();
   const [isExpanded, setIsExpanded] = useState(false);
   if (sourceIds.length === 0) return null;
-  const label = isExpanded ? t('sourceList.showFewer') : t('sourceList.showMore', { count: sourceIds.length - 1 });
+  const extraCount = sourceIds.length - 1;
   return (
     <View style={[styles.footer, { borderColor: colors.border }]}>
-      <SourceLinks sourceIds={isExpanded ? sourceIds : sourceIds.slice(0, 1)} />
-      {sourceIds.length > 1 && (
+      <View style={styles.links}>
+        <SourceLinks sourceIds={isExpanded ? sourceIds : sourceIds.slice(0, 1)} />
+      </View>
+      {extraCount > 0 && (
         <TouchTarget
-          aria-label={label}
+          aria-label={isExpanded ? t('sourceList.showFewer') : t('sourceList.showMore', { count: extraCount })}
           aria-expanded={isExpanded}
           onPress={() => setIsExpanded(!isExpanded)}
           style={styles.toggle}
         >
-          <AppText variant="captionStrong" color="textSecondary" style={styles.toggleLabel}>
-            {label}
-          </AppText>
-          <Icon name={isExpanded ? 'expand-less' : 'expand-more'} size={18} />
+          <View style={[styles.pill, { backgroundColor: colors.surfaceMuted }]}>
+            {isExpanded ? (
+              <Icon name="expand-less" size={20} />
+            ) : (
+              <AppText
+                variant="captionStrong"
+                color="textSecondary"
+                maxFontSizeMultiplier={1.5}
+              >{`+${extraCount}`}</AppText>
+            )}
+          </View>
         </TouchTarget>
       )}
     </View>
@@ -37,7 +46,14 @@ export function CollapsibleSources({ sourceIds }: { sourceIds: readonly string[]
 }
 
 const styles = StyleSheet.create({
-  footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs, borderTopWidth: 1 },
-  toggle: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  toggleLabel: { flex: 1 },
+  footer: {
+    flexDirection: 'row',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderTopWidth: 1,
+  },
+  links: { flex: 1 },
+  toggle: { alignSelf: 'flex-start', alignItems: 'flex-end', justifyContent: 'center' },
+  pill: { minWidth: 40, minHeight: 28, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
 });

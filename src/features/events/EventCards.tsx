@@ -64,7 +64,11 @@ function EventCard({ event, kind, ...summaryProps }: Props): ReactElement {
         title={localize(event.title)}
         {...summaryProps}
       />
-      {event.description && <AppText style={styles.description}>{localize(event.description)}</AppText>}
+      {event.description && (
+        <AppText color="textSecondary" style={styles.description}>
+          {localize(event.description)}
+        </AppText>
+      )}
       <CollapsibleSources sourceIds={event.sourceIds ?? []} />
     </ContentCard>
   );

@@ -6,18 +6,20 @@ import { useGuideIndex } from '../../hooks/useGuideIndex';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import { groupEventsByDate } from '../../lib/events/groupEventsByDate';
 import { sortUndatedEvents } from '../../lib/events/sortUndatedEvents';
-import type { Event } from '../../lib/guide/schema';
-import type { CalendarDate } from '../../lib/time/calendarDate';
+import type { Event, UndatedEvent } from '../../lib/guide/schema';
 import { useTheme } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { useScrollContentStyle } from '../../ui/useScrollContentStyle';
-import { formatEventDate, getRelativeDayName } from './describeEvent';
+import { formatDateHeading } from './describeEvent';
 import { DatedEventCard, UndatedEventCard } from './EventCards';
 import type { EventKind } from './eventKinds';
 import { useUpcomingEvents } from './useUpcomingEvents';
 
-export type EventListHandle = SectionList<Event, { date: CalendarDate }>;
+/** `key` is the section's date, or "undated". */
+type Section = { key: string; title: string; data: (Event | UndatedEvent)[] };
+
+export type EventListHandle = SectionList<Event | UndatedEvent, Section>;
 
 type Props = {
   /** Undefined stands for all kinds. */
@@ -29,14 +31,25 @@ type Props = {
 
 /** The upcoming events by date, then the festivals whose dates are not announced. */
 export function EventList({ kind, emptyState, ref }: Props): ReactElement {
+  const { colors } = useTheme();
+  const localization = useLocalization();
   const contentStyle = useScrollContentStyle();
+  const { guide } = useGuideIndex();
   const today = useBodrumDate();
-  const events = useUpcomingEvents().filter((event) => kind === undefined || event.kind === kind);
-  const sections = groupEventsByDate(events, today).map((group) => ({
-    key: group.date,
-    date: group.date,
-    data: group.events,
+  const datedEvents = useUpcomingEvents().filter((event) => kind === undefined || event.kind === kind);
+  const undatedEvents = kind === undefined || kind === 'festival' ? sortUndatedEvents(guide.undatedEvents, today) : [];
+
+  const sections: Section[] = groupEventsByDate(datedEvents, today).map(({ date, events }) => ({
+    key: date,
+    title: formatDateHeading(date, today, localization),
+    data: events,
   }));
+  if (undatedEvents.length > 0) {
+    sections.push({ key: 'undated', title: localization.t('events.undatedTitle'), data: undatedEvents });
+  }
+  // Undated festivals are a full answer to the Festivals filter, but not to the unfiltered list.
+  const isEmpty = kind === undefined ? datedEvents.length === 0 : sections.length === 0;
+
   return (
     <SectionList
       ref={ref}
@@ -45,54 +58,27 @@ export function EventList({ kind, emptyState, ref }: Props): ReactElement {
       // A section's header and footer count as items.
       initialNumToRender={15}
       stickySectionHeadersEnabled
-      renderSectionHeader={({ section }) => <DateHeading date={section.date} today={today} />}
-      renderItem={({ item }) => <DatedEventCard event={item} today={today} />}
-      ListEmptyComponent={emptyState}
-      ListFooterComponent={kind === undefined || kind === 'festival' ? <UndatedEvents today={today} /> : null}
-      contentContainerStyle={[contentStyle, styles.content]}
+      renderSectionHeader={({ section }) => (
+        <View style={[styles.heading, { backgroundColor: colors.background }]}>
+          <AppText
+            variant="headline"
+            role="heading"
+            color={section.key === today ? 'primary' : 'text'}
+            maxFontSizeMultiplier={1.5}
+          >
+            {section.title}
+          </AppText>
+        </View>
+      )}
+      renderItem={({ item }) =>
+        'usualMonths' in item ? <UndatedEventCard event={item} /> : <DatedEventCard event={item} today={today} />
+      }
+      ListHeaderComponent={isEmpty ? emptyState : null}
+      contentContainerStyle={contentStyle}
     />
   );
 }
 
-function DateHeading({ date, today }: { date: CalendarDate; today: CalendarDate }): ReactElement {
-  const { colors } = useTheme();
-  const localization = useLocalization();
-  const parts = [
-    getRelativeDayName(date, today, localization),
-    formatEventDate(date, today, 'weekdayLong', localization),
-  ];
-  return (
-    <View style={[styles.heading, { backgroundColor: colors.background }]}>
-      <AppText
-        variant="headline"
-        role="heading"
-        color={date === today ? 'primary' : 'text'}
-        maxFontSizeMultiplier={1.5}
-      >
-        {parts.filter(Boolean).join(' · ')}
-      </AppText>
-    </View>
-  );
-}
-
-function UndatedEvents({ today }: { today: CalendarDate }): ReactElement | null {
-  const { t } = useLocalization();
-  const { undatedEvents } = useGuideIndex().guide;
-  if (undatedEvents.length === 0) return null;
-  return (
-    <View>
-      <AppText variant="section" role="heading" style={styles.undatedHeading}>
-        {t('events.undatedTitle')}
-      </AppText>
-      {sortUndatedEvents(undatedEvents, today).map((event) => (
-        <UndatedEventCard key={event.id} event={event} />
-      ))}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
   heading: { paddingVertical: spacing.sm },
-  undatedHeading: { paddingVertical: spacing.md },
 });

@@ -1,11 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { IconLabel } from '../../ui/IconLabel';
 import { TouchTarget } from '../../ui/TouchTarget';
+
+/** Above this text size the decoration would leave too little width for a long word. */
+const MAX_DECORATED_FONT_SCALE = 1.4;
 
 type Props = {
   /** Decoration before the text. */
@@ -19,9 +22,10 @@ type Props = {
 
 /** An event's title, schedule and venue. With `onPress` it is one button. */
 export function EventSummary({ leading, title, schedule, venue, onPress }: Props): ReactElement {
+  const isDecorated = useWindowDimensions().fontScale <= MAX_DECORATED_FONT_SCALE;
   const content = (
     <>
-      {leading}
+      {isDecorated && leading}
       <View style={styles.text}>
         <AppText variant="bodyStrong">{title}</AppText>
         {schedule !== '' && (
@@ -31,7 +35,7 @@ export function EventSummary({ leading, title, schedule, venue, onPress }: Props
         )}
         {venue !== undefined && <IconLabel icon="place" label={venue} />}
       </View>
-      {onPress && <Icon name="chevron-right" color="outline" />}
+      {isDecorated && onPress && <Icon name="chevron-right" color="outline" />}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;

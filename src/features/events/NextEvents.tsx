@@ -14,8 +14,8 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { radii, spacing } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { ContentCard } from '../../ui/ContentCard';
-import { IconLabel } from '../../ui/IconLabel';
 import { SectionHeading } from '../../ui/SectionHeading';
+import { HintCard } from '../common/HintCard';
 import { TINT_OPACITY } from '../common/TintedIcon';
 import { formatEventDate, getRelativeDayName, getScheduleDetails, getVenueName } from './describeEvent';
 import { getKindStyle } from './eventKinds';
@@ -26,6 +26,7 @@ const EVENT_COUNT = 3;
 
 /** Home's section with the next three events. */
 export function NextEvents(): ReactElement {
+  const { hues } = useTheme();
   const { t } = useLocalization();
   const navigation = useRootNavigation();
   const today = useBodrumDate();
@@ -41,11 +42,7 @@ export function NextEvents(): ReactElement {
   return (
     <View style={styles.section}>
       <SectionHeading title={t('home.comingUp')} action={{ label: t('home.allEvents'), onPress: openEventList }} />
-      {groups.length === 0 && (
-        <ContentCard style={styles.emptyCard}>
-          <IconLabel icon="event-busy" variant="body" label={t('events.empty')} />
-        </ContentCard>
-      )}
+      {groups.length === 0 && <HintCard icon="event-busy" hue={hues.events} message={t('events.empty')} />}
       {groups.flatMap(({ date, events }) =>
         events.map((event) => (
           <EventRow key={event.id} event={event} date={date} today={today} onPress={() => openEvent(event)} />
@@ -93,6 +90,5 @@ function DateBadge({ date, hue }: { date: CalendarDate; hue: string }): ReactEle
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
-  emptyCard: { padding: spacing.lg },
   badge: { width: 52, height: 56, alignItems: 'center', justifyContent: 'center', borderRadius: radii.sm },
 });

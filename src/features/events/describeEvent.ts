@@ -20,6 +20,12 @@ export function formatEventDate(
   return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? style : 'weekdayFull');
 }
 
+export function formatDateHeading(date: CalendarDate, today: CalendarDate, localization: Localization): string {
+  const dayName = getRelativeDayName(date, today, localization);
+  const dateText = formatEventDate(date, today, 'weekdayLong', localization);
+  return dayName === undefined ? dateText : `${dayName} · ${dateText}`;
+}
+
 /** Returns what a single date does not say about `event`: its range, start time, recurrence and holiday status. */
 export function getScheduleDetails(event: Event, today: CalendarDate, localization: Localization): string[] {
   const details: string[] = [];

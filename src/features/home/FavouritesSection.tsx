@@ -11,7 +11,7 @@ import { AppText } from '../../ui/AppText';
 import { ContentCard } from '../../ui/ContentCard';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { GuidePicture } from '../common/GuidePicture';
-import { TintedIcon } from '../common/TintedIcon';
+import { HintCard } from '../common/HintCard';
 import { useAreaName } from '../common/useAreaName';
 
 const CARD_WIDTH = 156;
@@ -25,12 +25,7 @@ export function FavouritesSection(): ReactElement {
     <>
       <SectionHeading title={t('common.favourites')} />
       {places.length === 0 ? (
-        <ContentCard style={styles.hintCard}>
-          <TintedIcon icon="favorite-border" hue={colors.favourite} />
-          <AppText color="textSecondary" style={styles.hint}>
-            {t('home.favouritesHint')}
-          </AppText>
-        </ContentCard>
+        <HintCard icon="favorite-border" hue={colors.favourite} message={t('home.favouritesHint')} />
       ) : (
         <FlatList
           horizontal
@@ -69,8 +64,6 @@ function FavouriteCard({ place }: { place: Place }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hintCard: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
-  hint: { flex: 1 },
   list: { marginHorizontal: -spacing.lg },
   listContent: { gap: spacing.md, paddingHorizontal: spacing.lg },
   card: { flexGrow: 1 },

@@ -32,7 +32,7 @@ export function HomeHero(): ReactElement {
       <View style={[styles.column, styles.topRow, { paddingTop: insets.top + spacing.xs }]}>
         <LanguageButton />
       </View>
-      <LinearGradient colors={[getShade(0), getShade(0.55), getShade(0.7)]}>
+      <LinearGradient colors={[getShade(0), getShade(0.55), getShade(0.7)]} locations={[0, 0.36, 1]}>
         <View style={[styles.column, styles.titleBlock]}>
           <AppText variant="title" color="onScrim" role="heading">
             {t('home.title')}

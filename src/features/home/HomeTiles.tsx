@@ -21,7 +21,7 @@ export function HomeTiles(): ReactElement {
         openTab(navigation, { screen: 'Explore', params: { screen: 'CategoryList', params: { category } } }),
     })),
     {
-      label: t('home.eventsTile'),
+      label: t('tabs.events'),
       icon: 'event',
       hue: hues.events,
       onPress: () => openTab(navigation, { screen: 'Events' }),

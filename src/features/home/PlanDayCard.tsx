@@ -1,25 +1,26 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useGuideIndex } from '../../hooks/useGuideIndex';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import { openItineraryList, useRootNavigation } from '../../navigation/useRootNavigation';
-import { applyOpacity, darkColors, lightColors } from '../../theme/palettes';
+import { darkColors, lightColors } from '../../theme/palettes';
 import { radii, spacing } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { TouchTarget } from '../../ui/TouchTarget';
 import { GuidePicture } from '../common/GuidePicture';
 
-// The card is a dark picture in both themes.
-const getShade = (opacity: number): string => applyOpacity(darkColors.shallows, opacity);
+/** The card is deep blue under white text in both themes. */
+const GRADIENT_COLORS = [darkColors.shallows, lightColors.primary] as const;
+const PICTURE_ROTATIONS = ['-10deg', '0deg', '10deg'];
 
 export function PlanDayCard(): ReactElement {
   const { t } = useLocalization();
   const navigation = useRootNavigation();
   const { itineraries } = useGuideIndex().guide;
-  const photos = useMemo(() => itineraries.flatMap((itinerary) => itinerary.photo ?? []), [itineraries]);
+  const photos = itineraries.flatMap((itinerary) => itinerary.photo ?? []).slice(0, PICTURE_ROTATIONS.length);
   const subtitle = t('home.routeCount', { count: itineraries.length });
   return (
     <TouchTarget
@@ -28,12 +29,10 @@ export function PlanDayCard(): ReactElement {
       onPress={() => openItineraryList(navigation)}
       style={styles.card}
     >
-      <GuidePicture photos={photos} size="cover" style={styles.picture} />
       <LinearGradient
-        colors={[getShade(1), getShade(0.8), getShade(0.1)]}
-        locations={[0.35, 0.62, 1]}
-        start={{ x: 0, y: 0.5 }}
-        end={{ x: 1, y: 0.5 }}
+        colors={GRADIENT_COLORS}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 1 }}
         style={StyleSheet.absoluteFill}
       />
       <View style={styles.text}>
@@ -44,28 +43,50 @@ export function PlanDayCard(): ReactElement {
           {subtitle}
         </AppText>
       </View>
-      <View style={styles.arrow}>
-        <Icon name="arrow-forward" hue={lightColors.primary} />
+      <View style={styles.pictures}>
+        {photos.map((photo, index) => (
+          <GuidePicture
+            key={index}
+            photos={[photo]}
+            size="thumbnail"
+            style={[styles.picture, { transform: [{ rotate: PICTURE_ROTATIONS[index]! }] }]}
+          />
+        ))}
+        <View style={styles.arrow}>
+          <Icon name="arrow-forward" size={18} hue={lightColors.primary} />
+        </View>
       </View>
     </TouchTarget>
   );
 }
 
+const PICTURE_OVERLAP = 30;
+
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    minHeight: 92,
+    gap: spacing.sm,
     padding: spacing.lg,
     borderRadius: radii.md,
     overflow: 'hidden',
   },
-  picture: { position: 'absolute', top: 0, right: 0, bottom: 0, width: '66%' },
-  text: { flexShrink: 1, maxWidth: '80%', gap: 2 },
+  text: { flex: 1, gap: 2 },
+  pictures: { flexDirection: 'row', minHeight: 62, paddingLeft: PICTURE_OVERLAP },
+  picture: {
+    width: 48,
+    height: 62,
+    marginLeft: -PICTURE_OVERLAP,
+    borderWidth: 2,
+    borderColor: lightColors.surface,
+    borderRadius: spacing.sm,
+  },
   arrow: {
-    width: 40,
-    height: 40,
+    position: 'absolute',
+    right: -6,
+    bottom: -6,
+    width: 28,
+    height: 28,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
