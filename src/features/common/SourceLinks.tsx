@@ -5,14 +5,14 @@ import { useGuideIndex } from '../../hooks/useGuideIndex';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import type { Source } from '../../lib/guide/schema';
+import { resolveSources } from '../../lib/places/placeDetails';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { TouchTarget } from '../../ui/TouchTarget';
 
 export function SourceLinks({ sourceIds }: { sourceIds: readonly string[] }): ReactElement {
-  const { sourcesById } = useGuideIndex();
-  const sources = [...new Set(sourceIds)].flatMap((sourceId) => sourcesById.get(sourceId) ?? []);
+  const sources = resolveSources(sourceIds, useGuideIndex());
   return (
     <View>
       {sources.map((source) => (
