@@ -38,7 +38,7 @@ export const eventScenes: Scene[] = [
   { name: 'practical-transport', prepare: (page) => tapControl(page, /^Getting around/) },
   {
     name: 'practical-emergency',
-    async prepare(page) {
+    async prepare(page: Page): Promise<void> {
       await tapControl(page, /^Emergencies/);
       await tapControl(page, /more source/);
     },
