@@ -22,10 +22,10 @@ const dinnerPlan = createPlaceListPlan(['limon-gumusluk'], {
   date: plan.date,
   startTime: '19:30',
 });
-const eveningPlan = createPlaceListPlan(['bodrum-windmills', 'mausoleum', 'bitez-beach'], {
+const eveningPlan = createPlaceListPlan(['bodrum-windmills', 'myndos-gate', 'bitez-beach'], {
   date: plan.date,
   startTime: '16:45',
-  returnTime: '20:45',
+  returnTime: '21:00',
 });
 
 async function openImport(page: Page): Promise<void> {
@@ -82,7 +82,7 @@ export const shareScenes: Scene[] = [
   createTodayScene('today-card-before-start', '07:50', [plan]),
   createTodayScene('today-card-two-plans', '10:10', [plan, dinnerPlan]),
   { ...createTodayScene('today-card-delayed', '17:20', [eveningPlan], ...DELAY_CONTROLS), scrollOffset: 200 },
-  createTodayScene('today-card-finished', '15:00', [plan]),
+  createTodayScene('today-card-finished', '12:45', [plan]),
   createTodayScene('today-visiting', '10:10', [plan], TODAY_CARD),
   createTodayScene('today-travelling', '09:10', [plan], TODAY_CARD),
   createTodayScene('today-delay-sheet', '17:20', [eveningPlan], TODAY_CARD, "I'm running late"),

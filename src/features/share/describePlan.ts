@@ -19,20 +19,20 @@ export function describePlan(
   const date = plan.date && formatDate(plan.date, 'weekdayFull');
   const facts = [date, t(`modes.${plan.mode}`), t('timeline.stopCount', { count: plan.stops.length })];
 
-  const stopLines = plan.stops.flatMap((stop, index) => {
-    const origin = plan.stops[index - 1];
+  const stopParagraphs = plan.stops.map((stop, index) => {
+    const nextStop = plan.stops[index + 1];
     const { arrivalMinutes, departureMinutes } = visits[index]!;
     const timeRange = `${formatTimelineMinutes(arrivalMinutes)} – ${formatTimelineMinutes(departureMinutes)}`;
     return [
-      origin && `↓ ${describeLeg(stop, isBoatLeg(origin, stop), plan.mode, localization).label}`,
       `${index + 1}. ${localize(resolveStopPlace(stop, guideIndex).name)}, ${timeRange}`,
       includeNotes ? stop.note.trim() : undefined,
+      nextStop && `↓ ${describeLeg(nextStop, isBoatLeg(stop, nextStop), plan.mode, localization).label}`,
     ];
   });
 
   const paragraphs = [
     [plan.title.trim(), joinParts(facts, ' · ')],
-    stopLines,
+    ...stopParagraphs,
     [
       plan.returnTime && t('share.backBy', { time: plan.returnTime }),
       isIncomplete ? t('timeline.incomplete') : undefined,

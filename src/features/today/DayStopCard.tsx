@@ -38,8 +38,6 @@ export function DayStopCard({ day, stopIndex, checks }: Props): ReactElement {
 
   const { arrivalMinutes, departureMinutes } = day.timeline.visits[stopIndex]!;
   const plannedArrival = toClockTime(computeTimeline(day.savedPlan).visits[stopIndex]!.arrivalMinutes);
-  const facts = [t('today.until', { time: formatTimelineMinutes(departureMinutes) })];
-  if (plannedArrival !== toClockTime(arrivalMinutes)) facts.push(t('today.plannedArrival', { time: plannedArrival }));
 
   return (
     <ContentCard
@@ -52,8 +50,13 @@ export function DayStopCard({ day, stopIndex, checks }: Props): ReactElement {
     >
       <StopSummary stop={stop}>
         <AppText variant="caption" color="textSecondary">
-          {facts.join(' · ')}
+          {t('today.until', { time: formatTimelineMinutes(departureMinutes) })}
         </AppText>
+        {plannedArrival !== toClockTime(arrivalMinutes) && (
+          <AppText variant="caption" color="warning">
+            {t('today.plannedArrival', { time: plannedArrival })}
+          </AppText>
+        )}
         {statusLabel && (
           <IconLabel
             variant="captionStrong"

@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useGuideIndex } from '../../hooks/useGuideIndex';
 import { useLocalization } from '../../i18n/LocalizationProvider';
+import { computeReturnTrip } from '../../lib/checks/returnTrip';
 import { formatTimelineMinutes } from '../../lib/time/clockTime';
 import type { PlanDay } from '../../lib/today/planDay';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radii, spacing } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
+import { IconLabel } from '../../ui/IconLabel';
 import { ActiveStopSummary } from './ActiveStopSummary';
 import { DayProgressBar } from './DayProgressBar';
 
@@ -25,9 +28,10 @@ export function DaySummary({ day }: { day: PlanDay }): ReactElement {
   );
 }
 
-function FinishedSummary({ day: { timeline } }: { day: PlanDay }): ReactElement {
+function FinishedSummary({ day: { timeline, delayedPlan, nowMinutes } }: { day: PlanDay }): ReactElement {
   const { colors } = useTheme();
   const { t } = useLocalization();
+  const returnTrip = computeReturnTrip(delayedPlan, useGuideIndex());
   const timeRange = `${formatTimelineMinutes(timeline.startMinutes)} – ${formatTimelineMinutes(timeline.endMinutes)}`;
   return (
     <View style={styles.finished}>
@@ -39,6 +43,14 @@ function FinishedSummary({ day: { timeline } }: { day: PlanDay }): ReactElement 
         <AppText variant="caption" color="textSecondary">
           {`${t('timeline.stopCount', { count: timeline.visits.length })} · ${timeRange}`}
         </AppText>
+        {returnTrip && nowMinutes < returnTrip.returnMinutes && (
+          <IconLabel
+            icon="alarm"
+            variant="bodyStrong"
+            color="warning"
+            label={t('share.backBy', { time: formatTimelineMinutes(returnTrip.returnMinutes) })}
+          />
+        )}
       </View>
     </View>
   );

@@ -5,7 +5,7 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useGuideIndex } from '../../hooks/useGuideIndex';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import { sumDelayMinutes } from '../../lib/today/delays';
-import { type DelayWarning, findDelayWarnings } from '../../lib/today/delayWarnings';
+import { type DelayWarning, findRemainingWarnings } from '../../lib/today/delayWarnings';
 import type { PlanDay } from '../../lib/today/planDay';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radii, spacing } from '../../theme/tokens';
@@ -20,10 +20,10 @@ export function DelayNotice({ day }: { day: PlanDay }): ReactElement | null {
   const { t, formatDuration } = useLocalization();
   const guideIndex = useGuideIndex();
   const setDelays = useAppStore('delays', (state) => state.setDelays);
-  const { savedPlan, delayedPlan, delays } = day;
+  const { savedPlan, delays } = day;
   if (delays.length === 0) return null;
 
-  const warnings = findDelayWarnings(savedPlan, delayedPlan, guideIndex);
+  const warnings = findRemainingWarnings(day, guideIndex);
   return (
     <View aria-live="polite" style={[styles.notice, { backgroundColor: colors.warningContainer }]}>
       <View style={styles.header}>
