@@ -28,20 +28,31 @@ export function UpdateControls(): ReactElement {
 
   if (updateStatus.kind === 'downloading') return <DownloadProgress percent={updateStatus.percent} />;
 
-  return (
-    <>
-      {isOffline && <NoticeBanner tone="info" icon="wifi-off" message={t('guideUpdate.offline')} />}
-      {!isOffline && message !== undefined && <NoticeBanner tone={result?.tone} message={message} />}
-      {!isOffline && updateStatus.kind === 'failed' && (
-        <AppText variant="caption" color="textSecondary">
-          {t(
-            updateStatus.error instanceof UnsupportedSchemaError
-              ? 'guideUpdate.appOutdatedHint'
-              : 'guideUpdate.failedHint',
-          )}
-        </AppText>
-      )}
-      {!isOffline && updateStatus.kind === 'awaitingConsent' ? (
+  const checkButton = (
+    <ActionButton
+      variant="tonal"
+      icon="refresh"
+      label={t(isChecking ? 'guideUpdate.checking' : 'guideUpdate.check')}
+      isBusy={isChecking}
+      isDisabled={isOffline}
+      onPress={() => void checkForUpdates()}
+    />
+  );
+  const resultBanner = message !== undefined && <NoticeBanner tone={result?.tone} message={message} />;
+
+  if (isOffline) {
+    return (
+      <>
+        {checkButton}
+        <NoticeBanner tone="info" icon="wifi-off" message={t('guideUpdate.offline')} />
+      </>
+    );
+  }
+
+  if (updateStatus.kind === 'awaitingConsent') {
+    return (
+      <>
+        {resultBanner}
         <View style={styles.choices}>
           <ActionButton
             variant="tonal"
@@ -52,21 +63,30 @@ export function UpdateControls(): ReactElement {
           <ActionButton
             icon="download"
             label={t('guideUpdate.download')}
-            onPress={acceptDownload}
+            onPress={() => void acceptDownload()}
             style={styles.choice}
           />
         </View>
-      ) : (
-        <ActionButton
-          variant="tonal"
-          icon="refresh"
-          label={t(isChecking ? 'guideUpdate.checking' : 'guideUpdate.check')}
-          isBusy={isChecking}
-          isDisabled={isOffline}
-          onPress={checkForUpdates}
-        />
-      )}
+      </>
+    );
+  }
+
+  // The result is below the button, so that the button stays under the finger during a check.
+  return (
+    <>
+      {checkButton}
+      {resultBanner}
+      {updateStatus.kind === 'failed' && <FailureHint error={updateStatus.error} />}
     </>
+  );
+}
+
+function FailureHint({ error }: { error: unknown }): ReactElement {
+  const { t } = useLocalization();
+  return (
+    <AppText variant="caption" color="textSecondary">
+      {t(error instanceof UnsupportedSchemaError ? 'guideUpdate.appOutdatedHint' : 'guideUpdate.failedHint')}
+    </AppText>
   );
 }
 

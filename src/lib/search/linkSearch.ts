@@ -4,11 +4,9 @@ type Link = { title: string; url: string };
 
 export type LinkIndex<Entry> = readonly { entry: Entry; searchText: string }[];
 
-/** Returns `entries` in alphabetical order of title, with their titles and URLs normalized for `searchLinks`. */
+/** Returns `entries` with their titles and URLs normalized for `searchLinks`. */
 export function createLinkIndex<Entry extends Link>(entries: readonly Entry[]): LinkIndex<Entry> {
-  return entries
-    .map((entry) => ({ entry, searchText: normalizeSearchText(`${entry.title} ${entry.url}`).trim() }))
-    .sort((first, second) => (first.searchText < second.searchText ? -1 : 1));
+  return entries.map((entry) => ({ entry, searchText: normalizeSearchText(`${entry.title} ${entry.url}`) }));
 }
 
 /** Returns the entries whose title or URL contains every word of `query`. A blank query matches all. */
