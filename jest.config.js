@@ -22,6 +22,15 @@ const transformIgnorePatterns = [
   '/node_modules/@react-native/babel-preset/',
 ];
 
+/** Jest reads a package's `main` field. These are the `react-native` fields, which Metro bundles and workletizes. */
+const moduleNameMapper = {
+  '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+  '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+  '^react-native-gesture-handler/jest-utils$': 'react-native-gesture-handler/src/jestUtils',
+  '^react-native-gesture-handler/ReanimatedSwipeable$':
+    'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+};
+
 function createPlatformProject(platform) {
   return {
     displayName: platform,
@@ -29,6 +38,7 @@ function createPlatformProject(platform) {
     testMatch: ['<rootDir>/test/{screens,acceptance,device}/**/*.test.{ts,tsx}'],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/nativeModuleMocks.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/support/screenTestSetup.ts'],
+    moduleNameMapper,
     transformIgnorePatterns,
   };
 }

@@ -26,13 +26,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const reportLayout = useToastClearance();
   return (
     <View
-      onLayout={reportLayout}
       style={[
         styles.bar,
         { backgroundColor: colors.surface, borderColor: colors.border, paddingBottom: insets.bottom },
       ]}
     >
-      <View role="tablist" style={styles.tabs}>
+      <View role="tablist" onLayout={reportLayout} style={styles.tabs}>
         {state.routes.map((route, index) => {
           const { labelKey, icon } = TABS[route.name as keyof TabParams];
           const isSelected = index === state.index;

@@ -16,7 +16,7 @@ export function ToastHost({ children }: PropsWithChildren): ReactElement {
   const toasts = useAppStore('toasts', (state) => state.toasts);
   const insets = useSafeAreaInsets();
   const [barHeight, setBarHeight] = useState(0);
-  const bottom = Math.max(barHeight, insets.bottom);
+  const bottom = barHeight + insets.bottom;
   return (
     <ToastClearanceContext value={setBarHeight}>
       {children}

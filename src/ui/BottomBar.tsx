@@ -13,13 +13,14 @@ export function BottomBar({ children }: PropsWithChildren): ReactElement {
   const reportLayout = useToastClearance();
   return (
     <View
-      onLayout={reportLayout}
       style={[
         styles.bar,
         { backgroundColor: colors.surface, borderColor: colors.border, paddingBottom: insets.bottom },
       ]}
     >
-      <View style={styles.buttons}>{children}</View>
+      <View onLayout={reportLayout} style={styles.buttons}>
+        {children}
+      </View>
     </View>
   );
 }

@@ -85,10 +85,7 @@ function HostedSheet({ title, message, isDraggable = true, onClose, children }: 
         handleComponent={null}
         style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
       >
-        <BottomSheetScrollView
-          style={[styles.surface, { backgroundColor: colors.surface }]}
-          contentContainerStyle={{ paddingBottom: insets.bottom + spacing.md }}
-        >
+        <BottomSheetScrollView style={[styles.surface, { backgroundColor: colors.surface }]}>
           <View style={[styles.handle, { backgroundColor: colors.border }]} />
           <View style={styles.header}>
             <AppText variant="section" role="heading" style={styles.title}>
@@ -102,6 +99,7 @@ function HostedSheet({ title, message, isDraggable = true, onClose, children }: 
             </AppText>
           )}
           {children}
+          <View style={{ height: insets.bottom + spacing.md }} />
         </BottomSheetScrollView>
       </BottomSheet>
     </Animated.View>

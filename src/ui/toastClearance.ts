@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { createContext, useContext, useEffect, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
-/** Receives the height of the focused screen's bottom bar, or 0 when it has none. */
+/** Receives the height of the focused screen's bottom bar above the safe area inset, or 0 when it has none. */
 export const ToastClearanceContext = createContext<(barHeight: number) => void>(() => {});
 
 /** Returns the `onLayout` handler of a bottom bar that toasts must not cover. */

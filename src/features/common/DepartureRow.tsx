@@ -25,7 +25,7 @@ export function DepartureRow({ plan }: { plan: PlanContent }): ReactElement | nu
   return (
     <TimelineRow>
       <View style={styles.label}>
-        <IconLabel icon={leg ? 'trip-origin' : 'directions-boat'} label={label} />
+        <IconLabel icon={leg ? 'near-me' : 'directions-boat'} label={label} />
       </View>
     </TimelineRow>
   );

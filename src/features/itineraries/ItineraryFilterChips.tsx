@@ -4,7 +4,7 @@ import { useGuideIndex } from '../../hooks/useGuideIndex';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import { FULL_DAY_MINUTES, HALF_DAY_MINUTES, TRAVEL_MODES } from '../../lib/guide/schema';
 import type { ItineraryFilters } from '../../lib/itinerary/itineraries';
-import { ChipRow } from '../../ui/ChipRow';
+import { ChipGroup } from '../../ui/ChipGroup';
 import { ToggleChip } from '../../ui/ToggleChip';
 import { AreaFilterChip } from '../common/AreaFilterChip';
 import { MODE_ICONS } from '../common/icons';
@@ -26,7 +26,7 @@ export function ItineraryFilterChips({ filters, onChange }: Props): ReactElement
   }
 
   return (
-    <ChipRow>
+    <ChipGroup>
       {TIME_FILTERS.map(({ labelKey, maxMinutes }) => (
         <ToggleChip
           key={labelKey}
@@ -50,6 +50,6 @@ export function ItineraryFilterChips({ filters, onChange }: Props): ReactElement
         areaId={filters.startAreaId}
         onChange={(startAreaId) => onChange({ ...filters, startAreaId })}
       />
-    </ChipRow>
+    </ChipGroup>
   );
 }

@@ -26,7 +26,7 @@ export function StopCandidateList({ origin, plannedPlaceIds, onSelect }: Props):
   const contentStyle = useScrollContentStyle();
   const [query, setQuery] = useState('');
   const [category, setCategory] = useState<Category>();
-  const rows = useStopCandidates(origin, query, category);
+  const rows = useStopCandidates(origin, plannedPlaceIds, query, category);
 
   function clearFilters(): void {
     setQuery('');

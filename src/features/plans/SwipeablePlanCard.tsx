@@ -24,7 +24,6 @@ export function SwipeablePlanCard({ plan }: { plan: Plan }): ReactElement {
   return (
     <Swipeable
       ref={swipeableRef}
-      testID={`swipe-${plan.id}`}
       rightThreshold={DELETE_THRESHOLD}
       overshootRight={false}
       onSwipeableWillOpen={() => void deleteOrClose()}

@@ -16,6 +16,7 @@ import { usePlanEdits } from '../usePlanEdits';
 import { EditorTimeline } from './EditorTimeline';
 import { PlanFieldChips } from './PlanFieldChips';
 import { TitleField } from './TitleField';
+import { useRevealAppendedStop } from './useRevealAppendedStop';
 
 /** Leaves room for a note's counter between the caret and the keyboard. */
 const KEYBOARD_GAP = 72;
@@ -28,11 +29,13 @@ export function EditorBody({ planId, plan, onBestOrder }: Props): ReactElement {
   const { editPlanWithUndo } = usePlanEdits(planId);
   const hasWriteFailed = useAppStore('drafts', (state) => state.hasWriteFailed && planId in state.draftsById);
   const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
+  const revealAppendedStop = useRevealAppendedStop(plan.stops, scrollRef);
   const stopCount = plan.stops.length;
 
   return (
     <KeyboardAwareScrollView
       ref={scrollRef}
+      onContentSizeChange={revealAppendedStop}
       bottomOffset={KEYBOARD_GAP}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"

@@ -1,11 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useLocalization } from '../../../i18n/LocalizationProvider';
 import { resetLeg, setManualLeg } from '../../../lib/plan/editPlan';
 import { MAX_MANUAL_LEG_MINUTES, type PlanStop } from '../../../lib/plan/schema';
-import { spacing } from '../../../theme/tokens';
 import { ActionButton } from '../../../ui/ActionButton';
+import { ChipGroup } from '../../../ui/ChipGroup';
 import { ModalSheet, SheetSection } from '../../../ui/ModalSheet';
 import { Stepper } from '../../../ui/Stepper';
 import { ToggleChip } from '../../../ui/ToggleChip';
@@ -50,7 +49,7 @@ export function LegSheet({ planId, stop, stopName, isByBoat, onClose }: Props): 
           incrementLabel={t('editor.minuteMore')}
           onChange={setMinutes}
         />
-        <View style={styles.presets}>
+        <ChipGroup>
           {PRESET_MINUTES.map((preset) => (
             <ToggleChip
               key={preset}
@@ -59,7 +58,7 @@ export function LegSheet({ planId, stop, stopName, isByBoat, onClose }: Props): 
               onPress={() => setMinutes(preset)}
             />
           ))}
-        </View>
+        </ChipGroup>
         <ActionButton label={t('common.done')} onPress={applyMinutes} />
         {stop.travelSource === 'manual' && (
           <ActionButton
@@ -72,7 +71,3 @@ export function LegSheet({ planId, stop, stopName, isByBoat, onClose }: Props): 
     </ModalSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-});

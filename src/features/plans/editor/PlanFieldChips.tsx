@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useBodrumDate } from '../../../hooks/useClock';
 import { useGuideIndex } from '../../../hooks/useGuideIndex';
@@ -7,7 +6,7 @@ import { useLocalization } from '../../../i18n/LocalizationProvider';
 import { TRAVEL_MODES } from '../../../lib/guide/schema';
 import { setMode } from '../../../lib/plan/editPlan';
 import type { Plan, PlanContent } from '../../../lib/plan/schema';
-import { spacing } from '../../../theme/tokens';
+import { ChipGroup } from '../../../ui/ChipGroup';
 import type { IconName } from '../../../ui/Icon';
 import { OptionSheet } from '../../../ui/OptionSheet';
 import { ToggleChip } from '../../../ui/ToggleChip';
@@ -50,11 +49,11 @@ export function PlanFieldChips({ planId, plan }: Props): ReactElement {
   }
 
   return (
-    <View style={styles.chips}>
+    <ChipGroup>
       {renderChip('date', 'event', plan.date && formatDate(plan.date, 'weekdayShort'))}
       {renderChip('startTime', 'schedule', plan.startTime)}
       {renderChip('mode', MODE_ICONS[plan.mode], t(`modes.${plan.mode}`))}
-      {renderChip('startArea', 'trip-origin', areaName)}
+      {renderChip('startArea', 'near-me', areaName)}
       {renderChip('returnTime', 'alarm', plan.returnTime && t('editor.backBy', { time: plan.returnTime }))}
 
       {openField === 'date' && (
@@ -101,10 +100,6 @@ export function PlanFieldChips({ planId, plan }: Props): ReactElement {
           onSelect={(startAreaId) => setFields({ startAreaId })}
         />
       )}
-    </View>
+    </ChipGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-});
