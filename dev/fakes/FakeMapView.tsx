@@ -20,7 +20,7 @@ export function createFakeMapView(conditions: ConditionsStore): Services['MapVie
 
     return (
       <View testID="street-map" style={styles.fill}>
-        {outcome === 'ready' && <CoastlineMap {...pinMapProps} scales={STREET_MAP_SCALES} />}
+        <CoastlineMap {...pinMapProps} scales={STREET_MAP_SCALES} />
       </View>
     );
   };

@@ -30,7 +30,7 @@ export const mapScenes: Scene[] = [
   { name: 'map-offline', conditions: OFFLINE, prepare: openMap() },
   { name: 'map-offline-category', conditions: OFFLINE, prepare: openMap('Beaches') },
   { name: 'map-offline-place', conditions: OFFLINE, prepare: openMap('Beaches', 'Torba Beach') },
-  { name: 'map-offline-cluster', conditions: OFFLINE, prepare: openMap(/ \+[2-9]\d$/, / \+[1-9]\d$/) },
+  { name: 'map-offline-cluster', conditions: OFFLINE, prepare: openMap(/ \+[3-9]\d$/, / \+[1-9]\d$/, / \+[5-9]$/) },
   {
     name: 'map-offline-list-closed',
     conditions: OFFLINE,

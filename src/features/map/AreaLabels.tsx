@@ -14,7 +14,8 @@ import { CLUSTER_SIZE } from './MarkerShapes';
 type Props = { markers: readonly Marker[]; viewport: Viewport };
 
 /** The names of the towns, where the markers leave room for them. */
-export function AreaLabels({ markers, viewport: { origin, metersPerPoint } }: Props): ReactElement {
+export function AreaLabels({ markers, viewport }: Props): ReactElement {
+  const { origin, metersPerPoint } = viewport;
   const { localize } = useLocalization();
   const guideIndex = useGuideIndex();
 
@@ -33,19 +34,20 @@ export function AreaLabels({ markers, viewport: { origin, metersPerPoint } }: Pr
     );
   }, [guideIndex, localize, markers, metersPerPoint]);
 
+  const visibleLabels = labels
+    .map((label) => ({ ...label, x: label.x - origin.x / metersPerPoint, y: label.y - origin.y / metersPerPoint }))
+    .filter(({ x, width }) => x >= 0 && x + width <= viewport.width);
+
   return (
     <View aria-hidden style={styles.layer}>
-      {labels.map(({ text, x, y, width }, index) => (
+      {visibleLabels.map(({ text, x, y, width }, index) => (
         <AppText
           key={index}
           variant="label"
           color="textSecondary"
           allowFontScaling={false}
           // Twice the estimated width, so that a name with wide letters stays on one line.
-          style={[
-            styles.label,
-            { width: 2 * width, left: x - width / 2 - origin.x / metersPerPoint, top: y - origin.y / metersPerPoint },
-          ]}
+          style={[styles.label, { width: 2 * width, left: x - width / 2, top: y }]}
         >
           {text}
         </AppText>

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useGuideIndex } from '../../hooks/useGuideIndex';
 import { useLocalization } from '../../i18n/LocalizationProvider';
@@ -10,6 +10,9 @@ import { type Option, OptionSheet } from '../../ui/OptionSheet';
 import { TouchTarget } from '../../ui/TouchTarget';
 import { useAreaName } from '../common/useAreaName';
 import type { DistanceOrigin } from './useDistanceOrigin';
+
+/** The panel has half the screen, and most of that belongs to the list. */
+const MAX_FONT_SCALE = 1.4;
 
 /** Names the point that the list is sorted from, and offers the user's position and the areas. */
 export function OriginPicker({ origin }: { origin: DistanceOrigin }): ReactElement {
@@ -28,13 +31,15 @@ export function OriginPicker({ origin }: { origin: DistanceOrigin }): ReactEleme
         onPress={() => setIsSheetOpen(true)}
         style={styles.row}
       >
-        <AppText color="textSecondary" style={styles.text}>
-          {t('map.nearestTo')}{' '}
-          <AppText variant="bodyStrong" color="primary">
+        <AppText color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {t('map.nearestTo')}
+        </AppText>
+        <View style={styles.origin}>
+          <AppText variant="bodyStrong" color="primary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {originName}
           </AppText>
-        </AppText>
-        <Icon name="arrow-drop-down" color="primary" />
+          <Icon name="arrow-drop-down" color="primary" />
+        </View>
       </TouchTarget>
       {isSheetOpen && (
         <OptionSheet
@@ -50,6 +55,6 @@ export function OriginPicker({ origin }: { origin: DistanceOrigin }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.xs },
-  text: { flexShrink: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'center', alignItems: 'center', columnGap: spacing.xs },
+  origin: { flexDirection: 'row', alignItems: 'center' },
 });

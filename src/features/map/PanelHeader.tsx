@@ -38,30 +38,31 @@ export function StatusHeader({ status, placeCount, isListOpen, onToggleList }: S
   const { t } = useLocalization();
   const toggleLabel = t(isListOpen ? 'map.hideList' : 'map.showList');
   const toggleIcon = isListOpen ? 'expand-more' : 'format-list-bulleted';
-  const loadingIndicator = status.phase === 'loading' && (
-    <ActivityIndicator color={colors.primary} aria-label={t('map.loading')} style={styles.indicator} />
-  );
 
-  if (status.isUnavailable) {
+  if (status.phase === 'ready') {
     return (
-      <PanelHeader icon="cloud-off" title={t('map.needsInternet')}>
-        {loadingIndicator || (
-          <IconButton icon="refresh" color="primary" label={t('common.retry')} onPress={status.retry} />
-        )}
-        <IconButton icon={toggleIcon} label={toggleLabel} onPress={onToggleList} />
+      <PanelHeader title={t('common.placeCount', { count: placeCount })}>
+        <ActionButton
+          variant="text"
+          icon={toggleIcon}
+          label={t('map.list')}
+          accessibilityLabel={toggleLabel}
+          onPress={onToggleList}
+        />
       </PanelHeader>
     );
   }
   return (
-    <PanelHeader title={loadingIndicator ? t('map.loading') : t('common.placeCount', { count: placeCount })}>
-      {loadingIndicator}
-      <ActionButton
-        variant="text"
-        icon={toggleIcon}
-        label={t('map.list')}
-        accessibilityLabel={toggleLabel}
-        onPress={onToggleList}
-      />
+    <PanelHeader
+      icon={status.isUnavailable ? 'cloud-off' : undefined}
+      title={t(status.isUnavailable ? 'map.needsInternet' : 'map.loading')}
+    >
+      {status.phase === 'loading' ? (
+        <ActivityIndicator color={colors.primary} aria-label={t('map.loading')} style={styles.indicator} />
+      ) : (
+        <IconButton icon="refresh" color="primary" label={t('common.retry')} onPress={status.retry} />
+      )}
+      <IconButton icon={toggleIcon} label={toggleLabel} onPress={onToggleList} />
     </PanelHeader>
   );
 }

@@ -32,15 +32,16 @@ export function PlacePanel({ status, selection, origin }: Props): ReactElement {
   const selectedPlace = selectedPlaces.length === 1 ? selectedPlaces[0] : undefined;
   const isClusterSelected = selectedPlaces.length > 1;
 
-  // The list is open without the street map and closed with it, until the user toggles it.
-  const [listChoice, setListChoice] = useState<boolean>();
-  const isListOpen = listChoice ?? (status.isUnavailable || places.length === 0);
+  // The list starts closed under the street map and open without it. Each of the two keeps its own choice.
+  const [openLists, setOpenLists] = useState({ streetMap: false, fallback: true });
+  const listName = status.isUnavailable ? 'fallback' : 'streetMap';
+  const isListOpen = openLists[listName];
   const listedPlaces = isClusterSelected ? selectedPlaces : places;
   const sortedPlaces = useMemo(
     () => sortByDistance(listedPlaces, origin.coordinates),
     [listedPlaces, origin.coordinates],
   );
-  const hasList = isListOpen || isClusterSelected;
+  const hasList = isListOpen || isClusterSelected || places.length === 0;
 
   function openPlace(place: Place): void {
     navigation.navigate('PlaceDetail', { placeId: place.id });
@@ -59,7 +60,7 @@ export function PlacePanel({ status, selection, origin }: Props): ReactElement {
           status={status}
           placeCount={places.length}
           isListOpen={isListOpen}
-          onToggleList={() => setListChoice(!isListOpen)}
+          onToggleList={() => setOpenLists({ ...openLists, [listName]: !isListOpen })}
         />
       )}
       {selectedPlace && (
@@ -85,8 +86,8 @@ export function PlacePanel({ status, selection, origin }: Props): ReactElement {
     >
       {hasList ? (
         <FlashList
-          // A new filter or selection starts at the top, where the card is.
-          key={[category, selectedPlaces[0]?.id, selectedPlaces.length].join()}
+          // A new filter, origin or selection starts at the top, where the card is.
+          key={[category, origin.areaId, selectedPlaces[0]?.id, selectedPlaces.length].join()}
           testID="map-place-list"
           data={sortedPlaces}
           keyExtractor={(place) => place.id}

@@ -1,5 +1,6 @@
 import { type Coordinates, REGION_BOUNDS } from '../../lib/geo/coordinates';
 import { isWithinBounds } from '../../lib/map/bounds';
+import { runWithTimeout } from '../../lib/time/runWithTimeout';
 import type { LocationSource } from '../../services/locationSource';
 
 const POSITION_TIMEOUT_MILLISECONDS = 10_000;
@@ -16,23 +17,10 @@ export async function locateUser(source: LocationSource, canShowDialog: boolean)
     if (!(await source.isSwitchedOn())) return { status: 'switchedOff' };
     const permission = await (canShowDialog ? source.requestPermission() : source.getPermission());
     if (permission === 'denied') return { status: 'denied' };
-    const position = await getPositionInTime(source);
+    const position = await runWithTimeout(source.getPosition, POSITION_TIMEOUT_MILLISECONDS);
     if (!isWithinBounds(position, REGION_BOUNDS)) return { status: 'outsideRegion' };
     return { status: 'found', position: { ...position, isApproximate: permission === 'approximate' } };
   } catch {
     return { status: 'unavailable' };
   }
-}
-
-function getPositionInTime(source: LocationSource): Promise<Coordinates> {
-  return new Promise((resolve, reject) => {
-    const timeoutId = setTimeout(
-      () => reject(new Error(`getPosition did not settle within ${POSITION_TIMEOUT_MILLISECONDS} ms`)),
-      POSITION_TIMEOUT_MILLISECONDS,
-    );
-    source
-      .getPosition()
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timeoutId));
-  });
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -11,6 +11,7 @@ import { type Camera, fitCamera, panCamera, type ScaleRange, zoomCamera } from '
 import { CHIP_ROW_HEIGHT } from './mapLayout';
 
 const FIT_PADDING = 30;
+const MIN_OVERVIEW_SPAN_METERS = 24_000;
 /** The part of the window's height that stays clear of the chips when the panel is open. */
 const CLEAR_HEIGHT_FRACTION = 0.34;
 /** A tap on a cluster magnifies at least this much, so that repeated taps always split it. */
@@ -35,19 +36,22 @@ export type MapCamera = {
 export function useMapCamera(scales: ScaleRange): MapCamera {
   const { guide } = useGuideIndex();
   const { width, height } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
+  const { top: topInset } = useSafeAreaInsets();
   const [boundsStore] = useState(() => createStore<Bounds | undefined>(() => undefined));
+  const [requestedCamera, setRequestedCamera] = useState<Camera>();
 
   // The chips cover the top of the map, so its visible centre is lower than its real one.
-  const centerOffset = { x: 0, y: (insets.top + CHIP_ROW_HEIGHT) / 2 };
+  const centerOffset = useMemo(() => ({ x: 0, y: (topInset + CHIP_ROW_HEIGHT) / 2 }), [topInset]);
+  const clearSize = useMemo(() => ({ width, height: height * CLEAR_HEIGHT_FRACTION }), [width, height]);
+  const overviewCamera = useMemo(() => {
+    const minScale = MIN_OVERVIEW_SPAN_METERS / clearSize.width;
+    return panCamera(fitCamera(guide.areas, clearSize, FIT_PADDING, minScale), centerOffset);
+  }, [guide.areas, clearSize, centerOffset]);
+  const camera = requestedCamera ?? overviewCamera;
 
-  const clearSize = { width, height: height * CLEAR_HEIGHT_FRACTION };
-
-  function createFittingCamera(positions: readonly Coordinates[]): Camera {
-    return panCamera(fitCamera(positions, clearSize, FIT_PADDING, scales.place), centerOffset);
+  function moveCamera(centeredCamera: Camera): void {
+    setRequestedCamera(panCamera(centeredCamera, centerOffset));
   }
-
-  const [camera, setCamera] = useState(() => createFittingCamera(guide.areas));
 
   function getCurrentCamera(): Camera {
     const bounds = boundsStore.getState();
@@ -57,17 +61,16 @@ export function useMapCamera(scales: ScaleRange): MapCamera {
   function zoomInOn(positions: readonly Coordinates[]): void {
     const { center, metersPerPoint: fittingScale } = fitCamera(positions, clearSize, FIT_PADDING, scales.min);
     const maxScale = Math.max(scales.min, getCurrentCamera().metersPerPoint / MIN_CLUSTER_ZOOM_FACTOR);
-    setCamera(panCamera({ center, metersPerPoint: Math.min(fittingScale, maxScale) }, centerOffset));
+    moveCamera({ center, metersPerPoint: Math.min(fittingScale, maxScale) });
   }
 
   return {
     camera,
     boundsStore,
     getCurrentScale: () => getCurrentCamera().metersPerPoint,
-    fitPositions: (positions) => setCamera(createFittingCamera(positions)),
+    fitPositions: (positions) => moveCamera(fitCamera(positions, clearSize, FIT_PADDING, scales.place)),
     zoomInOn,
-    centerOn: (position, metersPerPoint) =>
-      setCamera(panCamera({ center: projectCoordinates(position), metersPerPoint }, centerOffset)),
-    zoomBy: (factor) => setCamera(zoomCamera(getCurrentCamera(), factor, scales, centerOffset)),
+    centerOn: (position, metersPerPoint) => moveCamera({ center: projectCoordinates(position), metersPerPoint }),
+    zoomBy: (factor) => setRequestedCamera(zoomCamera(getCurrentCamera(), factor, scales, centerOffset)),
   };
 }

@@ -26,7 +26,7 @@ export function useStreetMapStatus(): StreetMapStatus {
   const showToast = useShowToast();
   const { language } = useLocalization();
   const [phase, setPhase] = useState<Phase>('idle');
-  const [isUnavailable, setIsUnavailable] = useState(false);
+  const [isUnavailable, setIsUnavailable] = useState(isOffline);
   const [loadedLanguage, setLoadedLanguage] = useState(language);
 
   if (isOffline && !isUnavailable) setIsUnavailable(true);

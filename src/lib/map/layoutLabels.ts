@@ -36,7 +36,7 @@ export function layoutLabels(
 function getCandidateOffsets({ width, height }: Size, markerSize: number): Point[] {
   return [
     { x: 0, y: 0 },
-    ...[markerSize * 0.5, markerSize * 0.85].flatMap((gap) => [
+    ...[markerSize * 0.25, markerSize * 0.65].flatMap((gap) => [
       { x: 0, y: gap + height / 2 },
       { x: 0, y: -gap - height / 2 },
       { x: gap + width / 2, y: 0 },

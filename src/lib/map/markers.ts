@@ -25,6 +25,15 @@ export function getClusterScale(metersPerPoint: number): number {
 /** Assigns each pin to exactly one marker. Markers are at least `MARKER_SPACING` apart at `metersPerPoint`. */
 export function clusterPins(pins: readonly Pin[], metersPerPoint: number): Marker[] {
   const spacingMeters = MARKER_SPACING * metersPerPoint;
+  // The first pass can anchor a cluster at an outlier, so the second starts from each cluster's central pin.
+  const centralPins = groupNearbyPins(pins, spacingMeters)
+    .sort((first, second) => second.pins.length - first.pins.length)
+    .map((marker) => findCentralPin(marker.pins));
+  return groupNearbyPins([...new Set([...centralPins, ...pins])], spacingMeters);
+}
+
+/** Adds each pin, in order, to the nearest marker within `spacingMeters`, or makes it the anchor of a new one. */
+function groupNearbyPins(pins: readonly Pin[], spacingMeters: number): Marker[] {
   const markers: Marker[] = [];
   // A grid cell is one spacing wide, so every marker within reach of a pin is in the nine cells around it.
   const entriesByCell = new Map<string, { point: Point; marker: Marker }[]>();
@@ -49,6 +58,13 @@ export function clusterPins(pins: readonly Pin[], metersPerPoint: number): Marke
     }
   }
   return markers;
+}
+
+function findCentralPin(pins: readonly Pin[]): Pin {
+  const meanLat = pins.reduce((sum, pin) => sum + pin.lat, 0) / pins.length;
+  const meanLon = pins.reduce((sum, pin) => sum + pin.lon, 0) / pins.length;
+  const getOffset = (pin: Pin): number => Math.hypot(pin.lat - meanLat, pin.lon - meanLon);
+  return pins.reduce((centralPin, pin) => (getOffset(pin) < getOffset(centralPin) ? pin : centralPin));
 }
 
 /** Anchors the marker that contains `placeId` at that pin. The other markers keep their identity. */

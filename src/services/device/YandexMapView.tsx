@@ -100,6 +100,7 @@ function YandexMapView({
         geolocationEnabled={false}
         mediaCapturePermissionGrantType="deny"
         allowsLinkPreview={false}
+        automaticallyAdjustContentInsets={false}
         scrollEnabled={false}
         overScrollMode="never"
         setBuiltInZoomControls={false}
