@@ -25,7 +25,7 @@ describe('t', () => {
     const english = createLocalization('en');
     createLocalization('de');
 
-    expect(english.t('common.cancel')).toBe('Cancel');
+    expect(english.t('common.close')).toBe('Close');
   });
 
   test.each(['$& $1 $$', '<b>&amp;</b>', '100%'])('inserts the value %s unchanged', (name) => {
@@ -43,7 +43,7 @@ describe('t', () => {
       jest.doMock('../../../src/i18n/catalogues', () => ({ catalogues: { en: catalogues.en, de: {} } }));
       const german = require('../../../src/i18n/createLocalization').createLocalization('de');
 
-      expect(german.t('common.cancel')).toBe('Cancel');
+      expect(german.t('common.close')).toBe('Close');
     });
   });
 });
