@@ -75,7 +75,6 @@ module.exports = defineConfig([
     files: ['**/*.{ts,tsx}'],
     ignores: ['test/**'],
     rules: {
-      '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-explicit-any': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],

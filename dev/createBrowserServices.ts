@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Dimensions } from 'react-native';
 
 import { bundledGuide } from '../src/services/device/bundledGuide';
 import { deviceClock } from '../src/services/device/deviceClock';
@@ -17,6 +18,8 @@ declare global {
   interface Window {
     /** Browser automation sets this before the page loads. */
     initialConditions?: Partial<Conditions>;
+    /** Browser automation sets this and fires a resize, to simulate the system text size. */
+    fontScale?: number;
     /** Browser automation calls this to change the conditions afterwards. */
     setConditions: (changes: Partial<Conditions>) => void;
   }
@@ -26,6 +29,10 @@ declare global {
 export function createBrowserServices(conditions: ConditionsStore): Services {
   // A multiline input grows with its text on a phone.
   document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');
+  // The first listener runs before any component reads the same dimensions object.
+  Dimensions.addEventListener('change', (dimensions) => {
+    dimensions.window.fontScale = window.fontScale ?? 1;
+  });
   window.setConditions = conditions.setState;
   conditions.setState(window.initialConditions ?? {});
   return {

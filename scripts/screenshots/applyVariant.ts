@@ -28,6 +28,8 @@ function setFontScale(fontScale: number): void {
   type Fiber = { memoizedProps?: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number }; return?: Fiber };
   const scaler = window as { fontScaleObserver?: MutationObserver };
   scaler.fontScaleObserver?.disconnect();
+  window.fontScale = fontScale;
+  window.visualViewport?.dispatchEvent(new Event('resize'));
 
   const scaleText = (): void => {
     for (const element of document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')) {

@@ -71,6 +71,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.sm,
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 170, paddingVertical: spacing.md },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 150, paddingVertical: spacing.md },
   action: { alignItems: 'center', justifyContent: 'center' },
 });

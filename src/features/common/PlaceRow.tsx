@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import type { Place } from '../../lib/guide/schema';
@@ -9,9 +9,7 @@ import { ContentCard } from '../../ui/ContentCard';
 import { TouchTarget } from '../../ui/TouchTarget';
 import { GuidePicture } from './GuidePicture';
 import { useAreaName } from './useAreaName';
-
-/** Below this window width, divided by the text scale, the thumbnail would force breaks inside words. */
-const MIN_SCALED_WIDTH_FOR_THUMBNAIL = 240;
+import { useRowDensity } from './useRowDensity';
 
 type Props = PropsWithChildren<{
   place: Place;
@@ -25,8 +23,7 @@ type Props = PropsWithChildren<{
 /** A place in a list. The children are drawn under its name and area. */
 export function PlaceRow({ place, detail, trailing, onPress, children }: Props): ReactElement {
   const { localize } = useLocalization();
-  const { width, fontScale } = useWindowDimensions();
-  const hasThumbnail = width / fontScale >= MIN_SCALED_WIDTH_FOR_THUMBNAIL;
+  const hasThumbnail = useRowDensity() !== 'minimal';
   const subtitle = [useAreaName(place.areaId), detail].filter(Boolean).join(' · ');
   return (
     <ContentCard style={styles.row}>

@@ -5,20 +5,22 @@ import { useGuideIndex } from '../../hooks/useGuideIndex';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import type { LegEndpoint } from '../../lib/plan/legs';
 import { resolveStopPlace } from '../../lib/plan/stopPlace';
-import { radii, spacing } from '../../theme/tokens';
+import { radii } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { GuidePicture } from './GuidePicture';
+import { useRowDensity } from './useRowDensity';
 
-type Props = PropsWithChildren<{ stop: LegEndpoint }>;
+type Props = PropsWithChildren<{ stop: LegEndpoint; isThumbnailHidden?: boolean }>;
 
 /** A stop's thumbnail and name, marked when the guide no longer lists its place. The children follow the name. */
-export function StopSummary({ stop, children }: Props): ReactElement {
+export function StopSummary({ stop, isThumbnailHidden = false, children }: Props): ReactElement {
   const { t, localize } = useLocalization();
   const guideIndex = useGuideIndex();
   const place = guideIndex.placesById.get(stop.placeId);
+  const hasThumbnail = useRowDensity() !== 'minimal' && !isThumbnailHidden;
   return (
     <View style={styles.row}>
-      <GuidePicture photos={place?.photos} size="thumbnail" style={styles.thumbnail} />
+      {hasThumbnail && <GuidePicture photos={place?.photos} size="thumbnail" style={styles.thumbnail} />}
       <View style={styles.text}>
         <AppText variant="bodyStrong">{localize(resolveStopPlace(stop, guideIndex).name)}</AppText>
         {!place && (
@@ -33,7 +35,7 @@ export function StopSummary({ stop, children }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10, rowGap: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   thumbnail: { width: 56, height: 56, borderRadius: radii.sm },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: 2 },
+  text: { flex: 1, gap: 2 },
 });

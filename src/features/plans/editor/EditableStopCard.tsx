@@ -15,6 +15,7 @@ import { IconButton } from '../../../ui/IconButton';
 import { Stepper } from '../../../ui/Stepper';
 import { TouchTarget } from '../../../ui/TouchTarget';
 import { StopSummary } from '../../common/StopSummary';
+import { useRowDensity } from '../../common/useRowDensity';
 import { usePlanEdits } from '../usePlanEdits';
 import { usePlanSelector } from '../usePlanSelector';
 import { NoteField } from './NoteField';
@@ -25,6 +26,7 @@ type Props = { planId: string; stop: PlanStop; stopName: string; index: number; 
 export function EditableStopCard({ planId, stop, stopName, index, isLast }: Props): ReactElement {
   const { t, formatDuration } = useLocalization();
   const navigation = useRootNavigation();
+  const density = useRowDensity();
   const isListed = useGuideIndex().placesById.has(stop.placeId);
   const { editPlan } = usePlanEdits(planId);
   const hasNote = usePlanSelector(planId, (plan) => plan.stops.some(({ id, note }) => id === stop.id && note !== ''));
@@ -33,18 +35,18 @@ export function EditableStopCard({ planId, stop, stopName, index, isLast }: Prop
   // The number tells apart the controls of a place that is visited twice.
   const labelValues = { number: index + 1, name: stopName };
   const isNoteShown = hasNote || isEditingNote;
+  const startNote = (): void => setIsEditingNote(true);
+  const summary = <StopSummary stop={stop} isThumbnailHidden={density !== 'regular'} />;
 
   return (
     <ContentCard>
       <View style={styles.header}>
         {isListed ? (
           <TouchTarget onPress={() => navigation.push('PlaceDetail', { placeId: stop.placeId })} style={styles.summary}>
-            <StopSummary stop={stop} />
+            {summary}
           </TouchTarget>
         ) : (
-          <View style={styles.summary}>
-            <StopSummary stop={stop} />
-          </View>
+          <View style={styles.summary}>{summary}</View>
         )}
         <Sortable.Handle>
           {/* Screen reader users reorder with the stop's menu. */}
@@ -54,7 +56,7 @@ export function EditableStopCard({ planId, stop, stopName, index, isLast }: Prop
         </Sortable.Handle>
       </View>
       <View style={styles.controls}>
-        <View style={styles.stepper}>
+        <View style={density === 'minimal' ? styles.fullWidthStepper : styles.stepper}>
           <Stepper
             value={stop.visitMinutes}
             valueLabel={formatDuration(stop.visitMinutes)}
@@ -67,12 +69,12 @@ export function EditableStopCard({ planId, stop, stopName, index, isLast }: Prop
           />
         </View>
         <View style={styles.buttons}>
-          {!isNoteShown && (
+          {!isNoteShown && density !== 'narrow' && (
             <IconButton
               icon="edit-note"
               color="textSecondary"
               label={t('editor.addNote', labelValues)}
-              onPress={() => setIsEditingNote(true)}
+              onPress={startNote}
             />
           )}
           <IconButton
@@ -99,6 +101,7 @@ export function EditableStopCard({ planId, stop, stopName, index, isLast }: Prop
           stopName={stopName}
           index={index}
           isLast={isLast}
+          onAddNote={isNoteShown ? undefined : startNote}
           onClose={() => setIsMenuOpen(false)}
         />
       )}
@@ -108,8 +111,8 @@ export function EditableStopCard({ planId, stop, stopName, index, isLast }: Prop
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center' },
-  summary: { flex: 1, padding: spacing.sm, paddingRight: 0 },
-  handle: { width: MIN_TOUCH_SIZE, height: 72, alignItems: 'center', justifyContent: 'center' },
+  summary: { flex: 1, justifyContent: 'center', padding: spacing.sm, paddingRight: 0 },
+  handle: { width: MIN_TOUCH_SIZE, height: 56, alignItems: 'center', justifyContent: 'center' },
   controls: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -118,6 +121,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.sm,
     paddingBottom: spacing.sm,
   },
-  stepper: { minWidth: 194, maxWidth: '96%' },
+  stepper: { flex: 1, maxWidth: 200 },
+  fullWidthStepper: { width: '100%', paddingRight: spacing.sm },
   buttons: { flexDirection: 'row', marginLeft: 'auto' },
 });

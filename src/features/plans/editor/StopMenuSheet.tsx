@@ -6,9 +6,18 @@ import { moveStop, removeStop } from '../../../lib/plan/editPlan';
 import { type MenuItem, MenuSheet } from '../../../ui/MenuSheet';
 import { usePlanEdits } from '../usePlanEdits';
 
-type Props = { planId: string; stopId: string; stopName: string; index: number; isLast: boolean; onClose: () => void };
+type Props = {
+  planId: string;
+  stopId: string;
+  stopName: string;
+  index: number;
+  isLast: boolean;
+  /** Present while the stop has no note. */
+  onAddNote?: () => void;
+  onClose: () => void;
+};
 
-export function StopMenuSheet({ planId, stopId, stopName, index, isLast, onClose }: Props): ReactElement {
+export function StopMenuSheet({ planId, stopId, stopName, index, isLast, onAddNote, onClose }: Props): ReactElement {
   const { t } = useLocalization();
   const { editPlan, editPlanWithUndo } = usePlanEdits(planId);
 
@@ -29,5 +38,6 @@ export function StopMenuSheet({ planId, stopId, stopName, index, isLast, onClose
     { label: t('editor.moveDown'), icon: 'arrow-downward', isDisabled: isLast, onPress: () => moveToIndex(index + 1) },
     { label: t('editor.removeStop'), icon: 'delete-outline', isDestructive: true, onPress: removeWithUndo },
   ];
+  if (onAddNote) items.unshift({ label: t('editor.notePlaceholder'), icon: 'edit-note', onPress: onAddNote });
   return <MenuSheet title={stopName} items={items} onClose={onClose} />;
 }
