@@ -39,21 +39,21 @@ export const exploreScenes: Scene[] = [
   { name: 'explore-category-scrolled', scrollOffset: 500, prepare: (page) => tapControl(page, 'Ancient sites') },
   {
     name: 'explore-category-areas',
-    async prepare(page) {
+    async prepare(page: Page): Promise<void> {
       await openBeaches(page);
       await tapControl(page, 'Area: All areas');
     },
   },
   {
     name: 'explore-category-no-verified-match',
-    async prepare(page) {
+    async prepare(page: Page): Promise<void> {
       await openBeaches(page);
       await tapControl(page, 'Showers');
     },
   },
   {
     name: 'explore-category-unverified-included',
-    async prepare(page) {
+    async prepare(page: Page): Promise<void> {
       await openBeaches(page);
       await tapControl(page, 'Showers');
       await tapControl(page, 'Include unverified', 'switch');
@@ -82,14 +82,14 @@ export const exploreScenes: Scene[] = [
   {
     name: 'explore-directions-copied',
     conditions: offline,
-    async prepare(page) {
+    async prepare(page: Page): Promise<void> {
       await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
       await openPlace(page, 'Bodrum Castle', 'Directions', /^Copy coordinates/);
     },
   },
   {
     name: 'explore-directions-no-maps-app',
-    async prepare(page) {
+    async prepare(page: Page): Promise<void> {
       await page.evaluate(rejectExternalUrls);
       await openPlace(page, 'Bodrum Castle', 'Directions');
     },

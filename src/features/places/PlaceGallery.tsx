@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useLocalization } from '../../i18n/LocalizationProvider';
@@ -57,15 +58,17 @@ export function PlaceGallery({ photos }: { photos: readonly PhotoRef[] }): React
   );
 }
 
+/** Drawn between the top bar's buttons, because a long credit fills the bottom edge. */
 function PageDots({ pageCount, pageIndex }: { pageCount: number; pageIndex: number }): ReactElement {
   const { colors } = useTheme();
   const { t } = useLocalization();
+  const insets = useSafeAreaInsets();
   return (
     <View
       accessible
       role="img"
       aria-label={t('place.picturePosition', { number: pageIndex + 1, total: pageCount })}
-      style={[styles.dots, { backgroundColor: colors.scrim }]}
+      style={[styles.dots, { top: insets.top + spacing.lg, backgroundColor: colors.scrim }]}
     >
       {Array.from({ length: pageCount }, (_, index) => (
         <View
@@ -82,8 +85,7 @@ const styles = StyleSheet.create({
   page: { height: '100%' },
   dots: {
     position: 'absolute',
-    left: spacing.lg,
-    bottom: spacing.xxl,
+    alignSelf: 'center',
     flexDirection: 'row',
     gap: 5,
     padding: 9,

@@ -2,9 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Platform } from 'react-native';
 
+import { createFixturePlan } from '../../support/fixturePlan';
 import { pressControl } from '../../support/interactions';
 import { launchApp } from '../../support/launchApp';
-import { openPlace } from '../../support/placeInteractions';
+import { createGuideWithPlaces, openPlace } from '../../support/placeInteractions';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
@@ -81,4 +82,31 @@ test('offline, "Show to driver" opens the driver card', async () => {
 test('a boat-only place is explained before any maps app opens', async () => {
   expect(await requestDirections({ name: 'Orak Island' })).toEqual([]);
   expect(screen.getByRole('heading', { name: 'Reached only by boat' })).toBeOnTheScreen();
+});
+
+describe("today's walk to a place that the guide no longer lists", () => {
+  function launchBeforeWalk(isOffline: boolean) {
+    return launchApp({
+      guide: createGuideWithPlaces(),
+      plans: [createFixturePlan(['castle'], { date: '2027-07-10' })],
+      conditions: { fixedTime: '2027-07-10T08:00+03:00', isOffline },
+    });
+  }
+
+  test("opens walking directions to the stop's snapshot", async () => {
+    const { services } = await launchBeforeWalk(false);
+    await pressControl('Directions');
+    const expectedUrl = Platform.select({
+      ios: 'https://maps.apple.com/?daddr=37.03170,27.42860&dirflg=w',
+      android: 'https://www.google.com/maps/dir/?api=1&destination=37.03170%2C27.42860&travelmode=walking',
+    });
+    expect(services.urlOpener.openUrl).toHaveBeenCalledWith(expectedUrl);
+  });
+
+  test("shows the snapshot's Turkish name to the driver", async () => {
+    await launchBeforeWalk(true);
+    await pressControl('Directions');
+    await pressControl(/^Show to driver/);
+    expect(screen.getByText('Bodrum Kalesi')).toBeVisible();
+  });
 });
