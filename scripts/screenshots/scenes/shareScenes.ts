@@ -66,7 +66,7 @@ export const shareScenes: Scene[] = [
   { name: 'share-preview-unknown-place', prepare: (page) => importText(page, createPlanLink(unknownPlacePlan).url) },
   {
     name: 'share-preview-save-failed',
-    async prepare(page) {
+    async prepare(page: Page): Promise<void> {
       await importText(page, url);
       await setConditions(page, { isStorageFull: true });
       await tapControl(page, 'Save copy');
@@ -74,7 +74,7 @@ export const shareScenes: Scene[] = [
   },
   {
     name: 'share-link-unreadable',
-    async prepare(page) {
+    async prepare(page: Page): Promise<void> {
       await page.goto('/plan#WzEs');
       await page.getByText("This plan link can't be read").waitFor({ timeout: 120_000 });
     },
@@ -94,7 +94,7 @@ export const shareScenes: Scene[] = [
   createTodayScene('today-finished', '15:00', [plan], TODAY_CARD),
   {
     ...createTodayScene('today-date-passed', '15:00', [plan]),
-    async prepare(page) {
+    async prepare(page: Page): Promise<void> {
       await tapControl(page, TODAY_CARD);
       await setConditions(page, { fixedTime: '2027-07-12T09:00+03:00' });
     },

@@ -38,7 +38,9 @@ export function ActiveStopSummary({ day, phase }: Props): ReactElement {
           <AppText variant="captionStrong" color="primary">
             {t(PHASE_MESSAGE_KEYS[phase.kind], { number: phase.stopIndex + 1, total: stops.length })}
           </AppText>
-          <AppText variant="section">{getStopName(stop)}</AppText>
+          <AppText variant="section" maxFontSizeMultiplier={1.3}>
+            {getStopName(stop)}
+          </AppText>
         </View>
       </View>
       {stop.note.trim() !== '' && <IconLabel icon="notes" label={stop.note} />}

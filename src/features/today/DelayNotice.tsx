@@ -27,12 +27,14 @@ export function DelayNotice({ day }: { day: PlanDay }): ReactElement | null {
   return (
     <View aria-live="polite" style={[styles.notice, { backgroundColor: colors.warningContainer }]}>
       <View style={styles.header}>
-        <IconLabel
-          icon="more-time"
-          variant="bodyStrong"
-          color="warning"
-          label={t('today.delayed', { duration: formatDuration(sumDelayMinutes(delays)) })}
-        />
+        <View style={styles.total}>
+          <IconLabel
+            icon="more-time"
+            variant="bodyStrong"
+            color="warning"
+            label={t('today.delayed', { duration: formatDuration(sumDelayMinutes(delays)) })}
+          />
+        </View>
         <ActionButton
           variant="text"
           label={t('common.undo')}
@@ -63,6 +65,7 @@ function WarningLabel({ day, warning }: { day: PlanDay; warning: DelayWarning })
 
 const styles = StyleSheet.create({
   notice: { paddingLeft: spacing.md, paddingRight: spacing.xs, borderRadius: radii.sm },
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+  total: { flexGrow: 1, flexShrink: 1, flexBasis: 130, paddingVertical: spacing.md },
   warning: { paddingRight: spacing.sm, paddingBottom: spacing.md },
 });
