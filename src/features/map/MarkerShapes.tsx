@@ -10,9 +10,9 @@ import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { CATEGORY_ICONS } from '../common/icons';
 
-export const CLUSTER_SIZE = 34;
+export const CLUSTER_SIZE = 36;
 
-const RING_RADIUS = 14.25;
+const RING_RADIUS = 15.25;
 const RING_WIDTH = 3.5;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 

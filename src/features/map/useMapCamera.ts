@@ -8,6 +8,7 @@ import type { Coordinates } from '../../lib/geo/coordinates';
 import { projectCoordinates } from '../../lib/geo/projection';
 import { type Bounds, getBoundsCamera } from '../../lib/map/bounds';
 import { type Camera, fitCamera, panCamera, type ScaleRange, zoomCamera } from '../../lib/map/camera';
+import { MIN_TOUCH_SIZE } from '../../theme/tokens';
 import { CHIP_ROW_HEIGHT } from './mapLayout';
 
 const FIT_PADDING = 30;
@@ -40,8 +41,8 @@ export function useMapCamera(scales: ScaleRange): MapCamera {
   const [boundsStore] = useState(() => createStore<Bounds | undefined>(() => undefined));
   const [requestedCamera, setRequestedCamera] = useState<Camera>();
 
-  // The chips cover the top of the map, so its visible centre is lower than its real one.
-  const centerOffset = useMemo(() => ({ x: 0, y: (topInset + CHIP_ROW_HEIGHT) / 2 }), [topInset]);
+  // The centre of the part of the map that lies between the chips and the controls, from the map's own centre.
+  const centerOffset = useMemo(() => ({ x: 0, y: (topInset + CHIP_ROW_HEIGHT - MIN_TOUCH_SIZE) / 2 }), [topInset]);
   const clearSize = useMemo(() => ({ width, height: height * CLEAR_HEIGHT_FRACTION }), [width, height]);
   const overviewCamera = useMemo(() => {
     const minScale = MIN_OVERVIEW_SPAN_METERS / clearSize.width;

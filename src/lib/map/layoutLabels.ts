@@ -7,7 +7,7 @@ type Rectangle = Size & Point;
 
 const LABEL_HEIGHT = 16;
 /** Upper estimates for 12 pt text. A Chinese character is one em wide. */
-const CHARACTER_WIDTH = 7.5;
+const CHARACTER_WIDTH = 8;
 const WIDE_CHARACTER_WIDTH = 12.5;
 const WIDE_CHARACTER_PATTERN = /[\u2e80-\u9fff]/;
 

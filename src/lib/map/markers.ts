@@ -15,7 +15,12 @@ export const MARKER_SPACING = 40;
 
 const SCALE_STEPS_PER_DOUBLING = 4;
 
-const NEIGHBOUR_OFFSETS = [-1, 0, 1].flatMap((column) => [-1, 0, 1].map((row) => ({ column, row })));
+/** Markers by cell index. Their points are in cell widths. */
+type Grid = Map<number, { point: Point; marker: Marker }[]>;
+
+/** More than the region's width in cells at the closest scale. */
+const GRID_COLUMN_COUNT = 10_000;
+const NEIGHBOUR_OFFSETS = [-1, 0, 1].flatMap((row) => [-1, 0, 1].map((column) => row * GRID_COLUMN_COUNT + column));
 
 /** Rounds a scale up to a fixed step, so that clusters change a few times during a zoom and not on every frame. */
 export function getClusterScale(metersPerPoint: number): number {
@@ -36,28 +41,42 @@ export function clusterPins(pins: readonly Pin[], metersPerPoint: number): Marke
 function groupNearbyPins(pins: readonly Pin[], spacingMeters: number): Marker[] {
   const markers: Marker[] = [];
   // A grid cell is one spacing wide, so every marker within reach of a pin is in the nine cells around it.
-  const entriesByCell = new Map<string, { point: Point; marker: Marker }[]>();
+  const grid: Grid = new Map();
 
   for (const pin of pins) {
-    const point = projectCoordinates(pin);
-    const column = Math.floor(point.x / spacingMeters);
-    const row = Math.floor(point.y / spacingMeters);
-    const [nearest] = NEIGHBOUR_OFFSETS.flatMap(
-      (offset) => entriesByCell.get(`${column + offset.column},${row + offset.row}`) ?? [],
-    )
-      .map((entry) => ({ ...entry, meters: Math.hypot(entry.point.x - point.x, entry.point.y - point.y) }))
-      .sort((first, second) => first.meters - second.meters);
-
-    if (nearest && nearest.meters < spacingMeters) {
-      nearest.marker.pins.push(pin);
+    const { x, y } = projectCoordinates(pin);
+    const point = { x: x / spacingMeters, y: y / spacingMeters };
+    const nearestMarker = findNearestMarker(grid, point);
+    if (nearestMarker) {
+      nearestMarker.pins.push(pin);
     } else {
       const marker = { anchor: pin, pins: [pin] };
-      const cellKey = `${column},${row}`;
+      const cellIndex = getCellIndex(point);
       markers.push(marker);
-      entriesByCell.set(cellKey, [...(entriesByCell.get(cellKey) ?? []), { point, marker }]);
+      grid.set(cellIndex, [...(grid.get(cellIndex) ?? []), { point, marker }]);
     }
   }
   return markers;
+}
+
+/** Returns the nearest marker that is less than one cell width from `point`. */
+function findNearestMarker(grid: Grid, point: Point): Marker | undefined {
+  const cellIndex = getCellIndex(point);
+  let nearestMarker: Marker | undefined;
+  let nearestDistance = 1;
+  for (const offset of NEIGHBOUR_OFFSETS) {
+    for (const entry of grid.get(cellIndex + offset) ?? []) {
+      const distance = Math.hypot(entry.point.x - point.x, entry.point.y - point.y);
+      if (distance >= nearestDistance) continue;
+      nearestMarker = entry.marker;
+      nearestDistance = distance;
+    }
+  }
+  return nearestMarker;
+}
+
+function getCellIndex({ x, y }: Point): number {
+  return Math.floor(y) * GRID_COLUMN_COUNT + Math.floor(x);
 }
 
 function findCentralPin(pins: readonly Pin[]): Pin {

@@ -56,15 +56,15 @@ body {
 }
 
 .cluster {
-  width: 34px;
-  height: 34px;
+  width: 36px;
+  height: 36px;
   border: 1px solid var(--surface);
   border-radius: 50%;
 }
 
 .count {
-  width: 25px;
-  height: 25px;
+  width: 27px;
+  height: 27px;
   border-radius: 50%;
   background: var(--surface);
 }
