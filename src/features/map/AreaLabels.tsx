@@ -11,10 +11,10 @@ import type { Marker } from '../../lib/map/markers';
 import { AppText } from '../../ui/AppText';
 import { CLUSTER_SIZE } from './MarkerShapes';
 
-type Props = { markers: readonly Marker[]; viewport: Viewport };
+type Props = { markers: readonly Marker[]; viewport: Viewport; bottomInset: number };
 
 /** The names of the towns, where the markers leave room for them. */
-export function AreaLabels({ markers, viewport }: Props): ReactElement {
+export function AreaLabels({ markers, viewport, bottomInset }: Props): ReactElement {
   const { origin, metersPerPoint } = viewport;
   const { localize } = useLocalization();
   const guideIndex = useGuideIndex();
@@ -36,7 +36,9 @@ export function AreaLabels({ markers, viewport }: Props): ReactElement {
 
   const visibleLabels = labels
     .map((label) => ({ ...label, x: label.x - origin.x / metersPerPoint, y: label.y - origin.y / metersPerPoint }))
-    .filter(({ x, width }) => x >= 0 && x + width <= viewport.width);
+    .filter(
+      ({ x, y, width, height }) => x >= 0 && x + width <= viewport.width && y + height <= viewport.height - bottomInset,
+    );
 
   return (
     <View aria-hidden style={styles.layer}>

@@ -19,6 +19,7 @@ import { useMapSize } from './useMapSize';
 
 /** From the centre of the selected marker down to its tip. */
 const SELECTED_MARKER_OFFSET = 28;
+const CREDIT_HEIGHT = 20;
 
 type Props = PinMapProps & {
   scales: ScaleRange;
@@ -60,7 +61,7 @@ export function CoastlineMap({
         >
           <CoastlineDrawing viewport={viewport} />
         </Pressable>
-        <AreaLabels markers={markers} viewport={viewport} />
+        <AreaLabels markers={markers} viewport={viewport} bottomInset={bottomInset + CREDIT_HEIGHT} />
         {markers.map((marker) => {
           const point = toViewportPoint(marker.anchor, viewport);
           if (!isNearViewport(point, size)) return null;
