@@ -26,11 +26,30 @@ export function findLayoutProblems(): string[] {
     return false;
   };
 
+  // At 200% text a longer word is wider than a small phone's column, so it has to split.
+  const maxUnsplitLength = (window.fontScale ?? 1) > 1 ? 11 : 24;
+
+  const findSplitWords = (element: Element): string[] =>
+    [...element.childNodes].flatMap((node) => {
+      const words = node instanceof Text ? [...node.data.matchAll(/[\p{Script=Latin}\p{Script=Cyrillic}\d_]+/gu)] : [];
+      return words
+        .filter(({ 0: word, index }) => {
+          const range = document.createRange();
+          range.setStart(node, index);
+          range.setEnd(node, index + word.length);
+          return word.length <= maxUnsplitLength && range.getClientRects().length > 1;
+        })
+        .map(([word]) => word);
+    });
+
   if (document.documentElement.scrollWidth > window.innerWidth) problems.add('Horizontal overflow');
 
   for (const element of document.querySelectorAll('[dir="auto"]:not(input, textarea)')) {
     if (!isExposed(element) || element.textContent === '') continue;
     if (/\[missing |%\{/.test(element.textContent)) problems.add(`Missing translation: ${getName(element)}`);
+    // A link has no spaces to wrap at.
+    const splitWords = element.textContent.includes('://') ? [] : findSplitWords(element);
+    for (const word of splitWords) problems.add(`Word split across lines: ${word}`);
     if (isClipped(element)) problems.add(`Clipped text: ${getName(element)}`);
   }
 
