@@ -1,7 +1,8 @@
+import { MANIFEST_FILE_NAME } from '../../src/lib/guide/manifest';
 import { type ContentError, throwIfErrors } from './errors';
 import { type FileMap, writeFiles } from './files';
 import { findStaleFiles, listBundledFiles, writeBuiltInGuide } from './output/builtInGuide';
-import { createRelease, findVersionErrors, MANIFEST_FILE_NAME, type Release } from './output/release';
+import { createRelease, findVersionErrors, type Release } from './output/release';
 import type { Picture } from './pictures/picture';
 import { renderPictures } from './pictures/renderPictures';
 import { validateContent, type ValidatedContent } from './validateContent';

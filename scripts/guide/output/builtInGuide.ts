@@ -1,7 +1,7 @@
 import { rmSync } from 'node:fs';
 import path from 'node:path';
 
-import { GUIDE_FILE_NAME } from '../../../src/lib/guide/manifest';
+import { GUIDE_FILE_NAME, MANIFEST_FILE_NAME } from '../../../src/lib/guide/manifest';
 import { getPicturePath } from '../../../src/lib/guide/pictures';
 import {
   computeSha256,
@@ -14,7 +14,7 @@ import {
 import { type Picture, PICTURE_SIZES } from '../pictures/picture';
 import { computeInputSha256 } from '../pictures/renderPictures';
 import type { ValidatedContent } from '../validateContent';
-import { MANIFEST_FILE_NAME, type Release } from './release';
+import type { Release } from './release';
 
 type BundledFile = { filePath: string; inputSha256: string };
 

@@ -2,13 +2,17 @@ import path from 'node:path';
 
 import * as v from 'valibot';
 
-import { GUIDE_FILE_NAME, GUIDE_SCHEMA_VERSION, type Manifest, manifestSchema } from '../../../src/lib/guide/manifest';
+import {
+  GUIDE_FILE_NAME,
+  GUIDE_SCHEMA_VERSION,
+  type Manifest,
+  MANIFEST_FILE_NAME,
+  manifestSchema,
+} from '../../../src/lib/guide/manifest';
 import { SETTINGS_FILE } from '../content/readContent';
 import { type ContentError, GuideBuildError } from '../errors';
 import { computeSha256, readFileIfExists, serializeIndentedJson } from '../files';
 import type { ValidatedContent } from '../validateContent';
-
-export const MANIFEST_FILE_NAME = 'manifest.json';
 
 const manifestFileSchema = v.pipe(v.string(), v.parseJson(), manifestSchema);
 
