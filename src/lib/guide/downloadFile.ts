@@ -29,8 +29,11 @@ export async function downloadFile(
     onProgress?.(receivedBytes);
   }
 
+  // Expo's fetch on iOS neither rejects nor honours the signal if the connection fails before the first body read.
+  const aborted = new Promise((_resolve, reject) => controller.signal.addEventListener('abort', reject));
+
   try {
-    await client.streamFile(name, { signal: controller.signal, onChunk: appendChunk });
+    await Promise.race([client.streamFile(name, { signal: controller.signal, onChunk: appendChunk }), aborted]);
     return buffer.slice(0, receivedBytes);
   } catch (error) {
     if (controller.signal.aborted) throw new Error(`"${name}" stalled for ${STALL_TIMEOUT_MILLISECONDS} ms`);
