@@ -56,8 +56,9 @@ export function createGuideRepository(storage: KeyValueStorage, fileStore: Guide
       record = (await storedRecord.read()) ?? {};
       const release = record.activeManifest && (await readRelease(record.activeManifest, bundledVersion));
       if (record.activeManifest && !release) {
-        // Clearing lastUpdateCheck too makes the next automatic check due, so a damaged guide is fetched again.
-        await replaceRecord({});
+        // Clearing lastUpdateCheck makes the next automatic check due, so a damaged guide is fetched again.
+        const isSuperseded = record.activeManifest.version <= bundledVersion;
+        await replaceRecord(isSuperseded ? { lastUpdateCheck: record.lastUpdateCheck } : {});
         await deleteInactiveVersions();
       }
       return { release, lastUpdateCheck: record.lastUpdateCheck };

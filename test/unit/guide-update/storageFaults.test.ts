@@ -105,6 +105,12 @@ describe('after an app upgrade', () => {
     expect(installation.listStoredVersions()).toEqual([]);
   });
 
+  test('a newer bundled guide does not cause a second check within 24 h', async () => {
+    const installation = await createUpdatedInstallation();
+    const store = await installation.launchStore({ bundledGuide: createBundledGuide(3) });
+    expect(await store.getState().updateIfDue()).toBeUndefined();
+  });
+
   test('a download that is newer than the bundled guide stays active', async () => {
     const installation = await createUpdatedInstallation();
     publishVersion(3);
