@@ -40,7 +40,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           function selectTab(): void {
             // A nested stack returns to its first screen on this event when its tab is already selected.
             navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-            if (!isSelected) navigation.navigate(route.name);
+            if (!isSelected) navigation.navigate(route.name, route.params);
           }
 
           return (

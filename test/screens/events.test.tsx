@@ -124,6 +124,14 @@ describe('kind filter', () => {
     expect(screen.getByText('parade')).toBeOnTheScreen();
   });
 
+  test('the filter is kept after a visit to another tab', async () => {
+    await openEvents(content);
+    await pressControl('Markets');
+    await selectTab('Explore');
+    await selectTab('Events');
+    expect(screen.getByRole('button', { name: 'Markets' })).toBeSelected();
+  });
+
   test('opening an event from Home clears the filter', async () => {
     await openEvents(content);
     await pressControl('Markets');
