@@ -3,6 +3,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FavouritesHint } from '../features/common/FavouritesHint';
 import { PlaceCount } from '../features/places/PlaceCount';
 import { PlaceList } from '../features/places/PlaceList';
 import { SearchSuggestions } from '../features/places/SearchSuggestions';
@@ -13,7 +14,6 @@ import type { Place } from '../lib/guide/schema';
 import type { ExploreStackParams } from '../navigation/routes';
 import { contentColumn, spacing } from '../theme/tokens';
 import { EmptyStateView } from '../ui/EmptyStateView';
-import { NoticeBanner } from '../ui/NoticeBanner';
 import { ScreenLayout } from '../ui/ScreenLayout';
 import { SearchField } from '../ui/SearchField';
 import { SectionHeading } from '../ui/SectionHeading';
@@ -45,9 +45,7 @@ export function SearchScreen({ navigation }: NativeStackScreenProps<ExploreStack
               <SectionHeading title={t('common.favourites')} />
             </View>
           }
-          ListEmptyComponent={
-            <NoticeBanner tone="info" icon="favorite-border" message={t('placeSearch.favouritesHint')} />
-          }
+          ListEmptyComponent={<FavouritesHint />}
           ListFooterComponent={
             <SearchSuggestions
               onSelectCategory={(category) => navigation.navigate('CategoryList', { category })}

@@ -24,6 +24,15 @@ const TILE_LABELS = [
 ];
 
 describe('navigation', () => {
+  test('a list that was closed does not reopen after a visit to another tab', async () => {
+    await launchApp();
+    await pressControl('Beaches');
+    await pressControl('Back');
+    await selectTab('Events');
+    await selectTab('Explore');
+    expect(screen.getByRole('heading', { name: 'Bodrum Peninsula' })).toBeVisible();
+  });
+
   test('Home has twelve tiles', async () => {
     await launchApp();
     const labels = screen.getAllByRole('button').map((button) => button.props.accessibilityLabel);
@@ -129,7 +138,7 @@ describe('favourites', () => {
 
   test('without a listed favourite, a hint says how to add one', async () => {
     await launchApp({ storedItems: { favourites: encodeRecord(['removed-place']) } });
-    expect(screen.getByText('Tap the heart on any place and it will be waiting here.')).toBeOnTheScreen();
+    expect(screen.getByText('Tap the heart on any place to keep it here.')).toBeOnTheScreen();
   });
 });
 

@@ -1,44 +1,48 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useGuideIndex } from '../../hooks/useGuideIndex';
 import { useLocalization } from '../../i18n/LocalizationProvider';
+import { resolveSources } from '../../lib/places/placeDetails';
 import { useTheme } from '../../theme/ThemeProvider';
-import { radii, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { TouchTarget } from '../../ui/TouchTarget';
-import { SourceLinks } from './SourceLinks';
+import { SourceLink } from './SourceLink';
+
+type Props = {
+  sourceIds: readonly string[];
+  /** Returns what a source confirms, for a card with several facts. */
+  getSubject?: (sourceId: string) => string;
+  /** False when the sources are the card's only content. */
+  hasDivider?: boolean;
+};
 
 /** The footer of a card: its first source, and a button that shows the others. */
-export function CollapsibleSources({ sourceIds }: { sourceIds: readonly string[] }): ReactElement | null {
+export function CollapsibleSources({ sourceIds, getSubject, hasDivider = true }: Props): ReactElement | null {
   const { colors } = useTheme();
   const { t } = useLocalization();
   const [isExpanded, setIsExpanded] = useState(false);
-  if (sourceIds.length === 0) return null;
-  const extraCount = sourceIds.length - 1;
+  const sources = resolveSources(sourceIds, useGuideIndex());
+  if (sources.length === 0) return null;
+  const toggleLabel = isExpanded ? t('sourceList.showFewer') : t('sourceList.showMore', { count: sources.length - 1 });
   return (
-    <View style={[styles.footer, { borderColor: colors.border }]}>
-      <View style={styles.links}>
-        <SourceLinks sourceIds={isExpanded ? sourceIds : sourceIds.slice(0, 1)} />
-      </View>
-      {extraCount > 0 && (
+    <View style={[styles.footer, hasDivider && { borderTopWidth: 1, borderColor: colors.border }]}>
+      {(isExpanded ? sources : sources.slice(0, 1)).map((source) => (
+        <SourceLink key={source.id} source={source} subject={getSubject?.(source.id)} />
+      ))}
+      {sources.length > 1 && (
         <TouchTarget
-          aria-label={isExpanded ? t('sourceList.showFewer') : t('sourceList.showMore', { count: extraCount })}
+          aria-label={toggleLabel}
           aria-expanded={isExpanded}
           onPress={() => setIsExpanded(!isExpanded)}
           style={styles.toggle}
         >
-          <View style={[styles.pill, { backgroundColor: colors.surfaceMuted }]}>
-            {isExpanded ? (
-              <Icon name="expand-less" size={20} />
-            ) : (
-              <AppText
-                variant="captionStrong"
-                color="textSecondary"
-                maxFontSizeMultiplier={1.5}
-              >{`+${extraCount}`}</AppText>
-            )}
-          </View>
+          <AppText variant="captionStrong" color="textSecondary" style={styles.toggleLabel}>
+            {toggleLabel}
+          </AppText>
+          <Icon name={isExpanded ? 'expand-less' : 'expand-more'} size={18} />
         </TouchTarget>
       )}
     </View>
@@ -46,14 +50,14 @@ export function CollapsibleSources({ sourceIds }: { sourceIds: readonly string[]
 }
 
 const styles = StyleSheet.create({
-  footer: {
+  footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  // The negative margins offset the space that the 48 pt target adds around one line of text.
+  toggle: {
     flexDirection: 'row',
+    alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
-    borderTopWidth: 1,
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.sm,
   },
-  links: { flex: 1 },
-  toggle: { alignSelf: 'flex-start', alignItems: 'flex-end', justifyContent: 'center' },
-  pill: { minWidth: 40, minHeight: 28, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  toggleLabel: { flexShrink: 1 },
 });

@@ -5,27 +5,25 @@ import { useFavouritePlaces } from '../../hooks/useFavouritePlaces';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import type { Place } from '../../lib/guide/schema';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
-import { useTheme } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { ContentCard } from '../../ui/ContentCard';
 import { SectionHeading } from '../../ui/SectionHeading';
+import { FavouritesHint } from '../common/FavouritesHint';
 import { GuidePicture } from '../common/GuidePicture';
-import { HintCard } from '../common/HintCard';
 import { useAreaName } from '../common/useAreaName';
 
 const CARD_WIDTH = 156;
 const MAX_CARD_WIDTH = 272;
 
 export function FavouritesSection(): ReactElement {
-  const { colors } = useTheme();
   const { t } = useLocalization();
   const places = useFavouritePlaces();
   return (
     <>
       <SectionHeading title={t('common.favourites')} />
       {places.length === 0 ? (
-        <HintCard icon="favorite-border" hue={colors.favourite} message={t('home.favouritesHint')} />
+        <FavouritesHint />
       ) : (
         <FlatList
           horizontal

@@ -6,70 +6,74 @@ import type { Facility } from '../../lib/guide/schema';
 import { sortVerifiedFirst } from '../../lib/places/facilities';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
+import { ContentCard } from '../../ui/ContentCard';
 import { Icon } from '../../ui/Icon';
 import { SectionHeading } from '../../ui/SectionHeading';
-import { SourceLinks } from '../common/SourceLinks';
-import { DividedCard } from './DividedCard';
+import { CollapsibleSources } from '../common/CollapsibleSources';
 import { FACILITY_ICONS } from './facilityIcons';
 import { VerificationBadge } from './VerificationBadge';
-
-const ICON_SIZE = 22;
 
 export function FacilitySection({ facilities }: { facilities: readonly Facility[] }): ReactElement | null {
   const { t } = useLocalization();
   if (facilities.length === 0) return null;
+  const sortedFacilities = sortVerifiedFirst(facilities);
+
+  function getFacilityNames(sourceId: string): string {
+    return sortedFacilities
+      .filter((facility) => facility.sourceId === sourceId)
+      .map(({ type }) => t(`facilities.types.${type}`))
+      .join(' · ');
+  }
+
   return (
     <>
       <SectionHeading title={t('facilities.title')} />
-      <DividedCard>
-        {sortVerifiedFirst(facilities).map((facility) => (
-          <FacilityRow key={facility.type} facility={facility} />
-        ))}
-      </DividedCard>
-      {facilities.some((facility) => !facility.verified) && (
-        <AppText variant="caption" color="textSecondary">
-          {t('facilities.unverifiedHint')}
-        </AppText>
-      )}
+      <ContentCard>
+        <View style={styles.list}>
+          {sortedFacilities.map((facility) => (
+            <FacilityRow key={facility.type} facility={facility} />
+          ))}
+          {facilities.some((facility) => !facility.verified) && (
+            <AppText variant="caption" color="textSecondary">
+              {t('facilities.unverifiedHint')}
+            </AppText>
+          )}
+        </View>
+        <CollapsibleSources
+          sourceIds={sortedFacilities.flatMap((facility) => facility.sourceId ?? [])}
+          getSubject={getFacilityNames}
+        />
+      </ContentCard>
     </>
   );
 }
 
-function FacilityRow({ facility: { type, verified, sourceId } }: { facility: Facility }): ReactElement {
+function FacilityRow({ facility: { type, verified } }: { facility: Facility }): ReactElement {
   const { t } = useLocalization();
   const name = t(`facilities.types.${type}`);
   const status = t(verified ? 'facilities.verified' : 'facilities.unverified');
   return (
-    <View style={styles.facility}>
-      <View accessible aria-label={`${name}, ${status}`} style={styles.row}>
-        <Icon name={FACILITY_ICONS[type]} size={ICON_SIZE} />
-        <View style={styles.nameAndBadge}>
-          <AppText variant="bodyStrong" style={styles.name}>
-            {name}
-          </AppText>
-          <VerificationBadge isVerified={verified} label={status} />
-        </View>
+    <View accessible aria-label={`${name}, ${status}`} style={styles.row}>
+      <View style={styles.iconAndName}>
+        <Icon name={FACILITY_ICONS[type]} />
+        <AppText variant="bodyStrong" style={styles.name}>
+          {name}
+        </AppText>
       </View>
-      {sourceId !== undefined && (
-        <View style={styles.source}>
-          <SourceLinks sourceIds={[sourceId]} />
-        </View>
-      )}
+      <VerificationBadge isVerified={verified} label={status} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  facility: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  nameAndBadge: {
-    flex: 1,
+  list: { gap: spacing.lg, padding: spacing.lg },
+  row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.xs,
   },
+  iconAndName: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, maxWidth: '100%' },
   name: { flexShrink: 1 },
-  source: { marginLeft: ICON_SIZE + spacing.md, marginBottom: -spacing.sm },
 });

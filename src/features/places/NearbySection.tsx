@@ -18,6 +18,12 @@ export function NearbySection({ origin }: { origin: Place }): ReactElement | nul
   const navigation = useRootNavigation();
   const nearbyPlaces = useMemo(() => findNearbyPlaces(origin, guide.places), [origin, guide]);
   if (nearbyPlaces.length === 0) return null;
+
+  function openPlace(placeId: string): void {
+    // The screen loses focus on the first tap of a double tap.
+    if (navigation.isFocused()) navigation.push('PlaceDetail', { placeId });
+  }
+
   return (
     <>
       <SectionHeading title={t('place.nearby')} />
@@ -28,7 +34,7 @@ export function NearbySection({ origin }: { origin: Place }): ReactElement | nul
             place={place}
             detail={t(`category.${place.category}`)}
             trailing={<FavouriteButton place={place} />}
-            onPress={() => navigation.push('PlaceDetail', { placeId: place.id })}
+            onPress={() => openPlace(place.id)}
           >
             <IconLabel icon={place.isBoatOnly ? 'directions-boat' : 'near-me'} label={formatDistance(meters)} />
           </PlaceRow>

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useGuideIndex } from '../../hooks/useGuideIndex';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import type { Place } from '../../lib/guide/schema';
@@ -11,20 +12,23 @@ import { Icon, type IconName } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { ChangeWarning } from '../common/ChangeWarning';
-import { SourceLinks } from '../common/SourceLinks';
+import { SourceLink } from '../common/SourceLink';
 import { DividedCard } from './DividedCard';
 
 /** Hours, price and contact details, with the warning that they may have changed. */
 export function VisitSection({ place }: { place: Place }): ReactElement {
   const { t, localize, formatDuration } = useLocalization();
   const openUrl = useOpenUrl();
+  const { sourcesById } = useGuideIndex();
   const { hoursText, priceText, openingHours, defaultVisitMinutes, phone, website } = place;
+  const hoursSource = openingHours && sourcesById.get(openingHours.sourceId);
+  const hours = hoursText ? localize(hoursText) : hoursSource && t('place.hoursInSource');
   return (
     <>
       <SectionHeading title={t('place.visit')} />
       <DividedCard>
-        <FactRow icon="schedule" label={t('place.hours')} value={hoursText && localize(hoursText)}>
-          {openingHours && <SourceLinks sourceIds={[openingHours.sourceId]} />}
+        <FactRow icon="schedule" label={t('place.hours')} value={hours}>
+          {hoursSource && <SourceLink source={hoursSource} />}
         </FactRow>
         <FactRow icon="payments" label={t('place.price')} value={priceText && localize(priceText)} />
         {defaultVisitMinutes !== undefined && (

@@ -2,11 +2,11 @@ import type { FacilityType } from '../../lib/guide/schema';
 import type { IconName } from '../../ui/Icon';
 
 export const FACILITY_ICONS: Record<FacilityType, IconName> = {
-  sunbeds: 'airline-seat-flat-angled',
+  sunbeds: 'beach-access',
   showers: 'shower',
   toilets: 'wc',
   parking: 'local-parking',
-  shade: 'beach-access',
+  shade: 'park',
   accessibleEntry: 'accessible',
   lifeguard: 'support',
 };

@@ -10,8 +10,8 @@ import { spacing } from '../../theme/tokens';
 import { ContentCard } from '../../ui/ContentCard';
 import { EmptyStateView } from '../../ui/EmptyStateView';
 import { SectionHeading } from '../../ui/SectionHeading';
-import { useScrollContentStyle } from '../../ui/useScrollContentStyle';
-import { SourceLink } from '../common/SourceLinks';
+import { useSearchListProps } from '../../ui/useSearchListProps';
+import { SourceLink } from '../common/SourceLink';
 import { CREDITS } from './credits';
 import { CreditsCard } from './CreditsCard';
 import { TopicRow } from './TopicRow';
@@ -22,7 +22,7 @@ type Props = { query: string; onClearQuery: () => void };
 export function SourceList({ query, onClearQuery }: Props): ReactElement {
   const { t } = useLocalization();
   const { guide } = useGuideIndex();
-  const contentStyle = useScrollContentStyle();
+  const searchListProps = useSearchListProps();
   const creditIndex = useMemo(() => createLinkIndex(CREDITS), []);
   const sourceIndex = useMemo(() => createLinkIndex(guide.sources), [guide]);
   const credits = searchLinks(creditIndex, query);
@@ -34,9 +34,7 @@ export function SourceList({ query, onClearQuery }: Props): ReactElement {
       data={sources}
       keyExtractor={(source) => source.id}
       renderItem={renderSource}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={contentStyle}
+      {...searchListProps}
       ListHeaderComponent={
         <View style={styles.header}>
           {query.trim() === '' && (

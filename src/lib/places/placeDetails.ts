@@ -3,18 +3,14 @@ import type { Guidance, Place, Source } from '../guide/schema';
 import type { Language } from '../text/languages';
 import { type LocalizedText, localizeText } from '../text/localizedText';
 
-export type SourcedGuidance = Guidance & { sources: Source[] };
-
 /** Returns the guide's sources for `sourceIds`, each once. An unknown id is skipped. */
 export function resolveSources(sourceIds: readonly string[], { sourcesById }: GuideIndex): Source[] {
   return [...new Set(sourceIds)].flatMap((sourceId) => sourcesById.get(sourceId) ?? []);
 }
 
 /** Returns the guidance that may be shown: the blocks with at least one source in the guide. */
-export function getSourcedGuidance(place: Place, guideIndex: GuideIndex): SourcedGuidance[] {
-  return place.guidance
-    .map((guidance) => ({ ...guidance, sources: resolveSources(guidance.sourceIds, guideIndex) }))
-    .filter(({ sources }) => sources.length > 0);
+export function getSourcedGuidance(place: Place, guideIndex: GuideIndex): Guidance[] {
+  return place.guidance.filter(({ sourceIds }) => resolveSources(sourceIds, guideIndex).length > 0);
 }
 
 /** Returns the Turkish name, or undefined when there is none or it equals the name in `language`. */

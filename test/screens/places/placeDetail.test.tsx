@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { Place } from '../../../src/lib/guide/schema';
 import { createFixturePlace, fixtureGuide } from '../../support/fixtureGuide';
@@ -45,11 +45,32 @@ test('shows missing hours and price as unknown', async () => {
   expect(screen.getByLabelText('Price, Unknown')).toBeVisible();
 });
 
+test('structured hours without a text refer to their source', async () => {
+  await openCove({ openingHours: { sourceId: 'timetable', closedWeekdays: ['monday'] } });
+  expect(screen.getByLabelText('Opening hours, See the source')).toBeVisible();
+  expect(screen.getByRole('link', { name: /^Timetable/ })).toBeVisible();
+});
+
 test('a verified facility links to its source', async () => {
   const { services } = await openCove({ facilities: [{ type: 'shade', verified: true, sourceId: 'survey' }] });
   expect(screen.getByLabelText('Shade, Verified')).toBeVisible();
-  await pressControl(/^Fixture Survey/, 'link');
+  await pressControl(/^Shade, Fixture Survey/, 'link');
   expect(services.urlOpener.openUrl).toHaveBeenCalledWith('https://example.org/survey');
+});
+
+test('facilities that share a source list it once', async () => {
+  await openCove({
+    facilities: [
+      { type: 'shade', verified: true, sourceId: 'survey' },
+      { type: 'parking', verified: true, sourceId: 'timetable' },
+      { type: 'toilets', verified: true, sourceId: 'survey' },
+    ],
+  });
+  await pressControl('1 more source');
+  expect(screen.getAllByRole('link').map((link) => link.props.accessibilityLabel)).toEqual([
+    'Shade · Toilets, Fixture Survey, 2024 · retrieved 11 Jan 2027',
+    'Parking, Timetable, retrieved 1 Dec 2026',
+  ]);
 });
 
 test('guidance shows its first source, and the others on request', async () => {
@@ -122,6 +143,20 @@ test('going back from a nearby place returns to the first place', async () => {
   await openPlace('Bodrum Castle');
   await pressControl(/^Mausoleum/);
   expect(screen.getByRole('heading', { name: 'Mausoleum' })).toBeVisible();
+
+  await pressControl('Back');
+
+  expect(screen.getByRole('heading', { name: 'Bodrum Castle' })).toBeVisible();
+});
+
+test('a double tap on a nearby place opens it once', async () => {
+  await launchApp();
+  await openPlace('Bodrum Castle');
+  const row = screen.getByRole('button', { name: /^Mausoleum/ });
+  await act(async () => {
+    fireEvent.press(row);
+    fireEvent.press(row);
+  });
 
   await pressControl('Back');
 

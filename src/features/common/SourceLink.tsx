@@ -1,28 +1,21 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useGuideIndex } from '../../hooks/useGuideIndex';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import type { Source } from '../../lib/guide/schema';
-import { resolveSources } from '../../lib/places/placeDetails';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { TouchTarget } from '../../ui/TouchTarget';
 
-export function SourceLinks({ sourceIds }: { sourceIds: readonly string[] }): ReactElement {
-  const sources = resolveSources(sourceIds, useGuideIndex());
-  return (
-    <View>
-      {sources.map((source) => (
-        <SourceLink key={source.id} source={source} />
-      ))}
-    </View>
-  );
-}
+type Props = {
+  source: Source;
+  /** What the source confirms, shown above its title. */
+  subject?: string;
+};
 
-export function SourceLink({ source }: { source: Source }): ReactElement {
+export function SourceLink({ source, subject }: Props): ReactElement {
   const { t, formatDate } = useLocalization();
   const openUrl = useOpenUrl();
   const retrievedText = t('common.sourceRetrieved', { date: formatDate(source.retrieved, 'full') });
@@ -30,13 +23,14 @@ export function SourceLink({ source }: { source: Source }): ReactElement {
   return (
     <TouchTarget
       role="link"
-      aria-label={`${source.title}, ${dates}`}
+      aria-label={[subject, source.title, dates].filter(Boolean).join(', ')}
       onPress={() => openUrl(source.url)}
       style={styles.link}
     >
       <View style={styles.text}>
+        {subject !== undefined && <AppText variant="captionStrong">{subject}</AppText>}
         <AppText variant="caption" color="primary">
-          {source.title}
+          {allowLineBreaksInHosts(source.title)}
         </AppText>
         <AppText variant="caption" color="textSecondary">
           {dates}
@@ -45,6 +39,11 @@ export function SourceLink({ source }: { source: Source }): ReactElement {
       <Icon name="open-in-new" size={16} color="primary" />
     </TouchTarget>
   );
+}
+
+/** Adds a zero-width space before each dot of a host name, which is otherwise one word that may be wider than a line. */
+function allowLineBreaksInHosts(title: string): string {
+  return title.replace(/\.(?=[a-z])/g, '\u200b.');
 }
 
 const styles = StyleSheet.create({
