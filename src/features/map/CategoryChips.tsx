@@ -4,10 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import { CATEGORIES, type Category } from '../../lib/guide/schema';
-import { useTheme } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
 import { ToggleChip } from '../../ui/ToggleChip';
-import { CATEGORY_ICONS } from '../common/icons';
+import { CategoryChip } from '../common/CategoryChip';
 
 /** How much of the previous chip stays visible beside the selected one. */
 const SCROLL_MARGIN = 88;
@@ -16,7 +15,6 @@ type Props = { selectedCategory: Category | undefined; onSelect: (category: Cate
 
 /** The filter over the top of the map. It scrolls to the selected chip, which another screen may have chosen. */
 export function CategoryChips({ selectedCategory, onSelect }: Props): ReactElement {
-  const { hues } = useTheme();
   const { t } = useLocalization();
   const insets = useSafeAreaInsets();
   const scrollView = useRef<ScrollView>(null);
@@ -47,10 +45,8 @@ export function CategoryChips({ selectedCategory, onSelect }: Props): ReactEleme
             setChipOffsets((offsets) => ({ ...offsets, [category]: nativeEvent.layout.x }))
           }
         >
-          <ToggleChip
-            label={t(`categories.${category}`)}
-            icon={CATEGORY_ICONS[category]}
-            hue={hues[category]}
+          <CategoryChip
+            category={category}
             isSelected={category === selectedCategory}
             onPress={() => onSelect(category === selectedCategory ? undefined : category)}
           />

@@ -6,7 +6,7 @@ import { useLocalization } from '../../i18n/LocalizationProvider';
 import type { FacilityType, Place } from '../../lib/guide/schema';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { spacing } from '../../theme/tokens';
-import { useScrollContentStyle } from '../../ui/useScrollContentStyle';
+import { useSearchListProps } from '../../ui/useSearchListProps';
 import { PlaceRow } from '../common/PlaceRow';
 import { FacilitySummary } from './FacilitySummary';
 import { FavouriteButton } from './FavouriteButton';
@@ -24,9 +24,10 @@ type Props = Pick<
 
 /** A virtualised list of places that open Place Detail. */
 export function PlaceList({ places, showsCategory = false, filteredFacilityTypes, ...listProps }: Props): ReactElement {
-  const contentStyle = useScrollContentStyle();
+  const searchListProps = useSearchListProps();
   return (
     <FlashList
+      {...searchListProps}
       {...listProps}
       data={places}
       keyExtractor={(place) => place.id}
@@ -35,9 +36,6 @@ export function PlaceList({ places, showsCategory = false, filteredFacilityTypes
       )}
       // Otherwise the list scrolls to follow a row that a new query or filter has moved.
       maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={contentStyle}
     />
   );
 }

@@ -6,39 +6,36 @@ import { useLocalization } from '../../i18n/LocalizationProvider';
 import { CATEGORIES, type Category } from '../../lib/guide/schema';
 import { findAreasWithPlaces } from '../../lib/places/filterPlaces';
 import { sortByName } from '../../lib/places/sortByName';
-import { useTheme } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
+import { ChipGroup } from '../../ui/ChipGroup';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { ToggleChip } from '../../ui/ToggleChip';
-import { CATEGORY_ICONS } from '../common/icons';
+import { CategoryChip } from '../common/CategoryChip';
 
 type Props = { onSelectCategory: (category: Category) => void; onSelectQuery: (query: string) => void };
 
-/** Ways into the guide that need no typing. */
+/** Categories and areas to browse while the query is blank. */
 export function SearchSuggestions({ onSelectCategory, onSelectQuery }: Props): ReactElement {
-  const { hues } = useTheme();
   const { t, localize, language } = useLocalization();
   const { guide } = useGuideIndex();
   const areas = useMemo(() => sortByName(findAreasWithPlaces(guide.areas, guide.places), language), [guide, language]);
   return (
     <View style={styles.sections}>
       <SectionHeading title={t('placeSearch.byCategory')} />
-      <View style={styles.chips}>
+      <ChipGroup>
         {CATEGORIES.map((category) => (
-          <ToggleChip
+          <CategoryChip
             key={category}
-            icon={CATEGORY_ICONS[category]}
-            hue={hues[category]}
-            label={t(`categories.${category}`)}
+            category={category}
             onPress={() => {
               Keyboard.dismiss();
               onSelectCategory(category);
             }}
           />
         ))}
-      </View>
+      </ChipGroup>
       <SectionHeading title={t('placeSearch.byArea')} />
-      <View style={styles.chips}>
+      <ChipGroup>
         {areas.map((area) => (
           <ToggleChip
             key={area.id}
@@ -49,12 +46,11 @@ export function SearchSuggestions({ onSelectCategory, onSelectQuery }: Props): R
             }}
           />
         ))}
-      </View>
+      </ChipGroup>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   sections: { gap: spacing.sm, paddingTop: spacing.sm },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

@@ -5,16 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import type { Coordinates } from '../../lib/geo/coordinates';
 import { CATEGORIES, type Category, type Place } from '../../lib/guide/schema';
-import { useTheme } from '../../theme/ThemeProvider';
 import { contentColumn, spacing } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { ChipRow } from '../../ui/ChipRow';
 import { EmptyStateView } from '../../ui/EmptyStateView';
 import { IconLabel } from '../../ui/IconLabel';
 import { SearchField } from '../../ui/SearchField';
-import { ToggleChip } from '../../ui/ToggleChip';
-import { useScrollContentStyle } from '../../ui/useScrollContentStyle';
-import { CATEGORY_ICONS } from '../common/icons';
+import { useSearchListProps } from '../../ui/useSearchListProps';
+import { CategoryChip } from '../common/CategoryChip';
 import { PlaceRow } from '../common/PlaceRow';
 import { type CandidateRow, useStopCandidates } from './useStopCandidates';
 
@@ -22,8 +20,7 @@ type Props = { origin: Coordinates; plannedPlaceIds: readonly string[]; onSelect
 
 export function StopCandidateList({ origin, plannedPlaceIds, onSelect }: Props): ReactElement {
   const { t, formatDistance } = useLocalization();
-  const { hues } = useTheme();
-  const contentStyle = useScrollContentStyle();
+  const searchListProps = useSearchListProps();
   const [query, setQuery] = useState('');
   const [category, setCategory] = useState<Category>();
   const rows = useStopCandidates(origin, plannedPlaceIds, query, category);
@@ -64,11 +61,9 @@ export function StopCandidateList({ origin, plannedPlaceIds, onSelect }: Props):
         <SearchField label={t('addStop.search')} query={query} onChange={setQuery} />
         <ChipRow>
           {CATEGORIES.map((value) => (
-            <ToggleChip
+            <CategoryChip
               key={value}
-              label={t(`categories.${value}`)}
-              icon={CATEGORY_ICONS[value]}
-              hue={hues[value]}
+              category={value}
               isSelected={value === category}
               onPress={() => setCategory(value === category ? undefined : value)}
             />
@@ -81,9 +76,7 @@ export function StopCandidateList({ origin, plannedPlaceIds, onSelect }: Props):
         getItemType={(row) => ('headingKey' in row ? 'heading' : 'place')}
         renderItem={({ item }) => renderRow(item)}
         maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={contentStyle}
+        {...searchListProps}
         ListEmptyComponent={
           <EmptyStateView
             icon="search-off"

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import { useTheme } from '../../theme/ThemeProvider';
-import { spacing } from '../../theme/tokens';
+import { ChipGroup } from '../../ui/ChipGroup';
 import { ToggleChip } from '../../ui/ToggleChip';
 import { type PracticalSection, SECTION_STYLES } from './practicalSections';
 
@@ -14,7 +13,7 @@ export function SectionChips({ selectedSection, onChange }: Props): ReactElement
   const { hues } = useTheme();
   const { t } = useLocalization();
   return (
-    <View style={styles.row}>
+    <ChipGroup>
       {SECTION_STYLES.map(({ section, hueName }) => (
         <ToggleChip
           key={section}
@@ -24,10 +23,6 @@ export function SectionChips({ selectedSection, onChange }: Props): ReactElement
           onPress={() => onChange(section)}
         />
       ))}
-    </View>
+    </ChipGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-});

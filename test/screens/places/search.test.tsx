@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { useLocales } from 'expo-localization';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { createLocalization } from '../../../src/i18n/createLocalization';
 import { LANGUAGES } from '../../../src/lib/text/languages';
@@ -86,4 +88,22 @@ test('a suggested category opens its list', async () => {
   await pressControl('Marinas');
   expect(screen.getByRole('heading', { name: 'Marinas' })).toBeVisible();
   expect(getListedPlaceNames()).toEqual(['Bodrum Marina']);
+});
+
+describe('with the keyboard open', () => {
+  const KEYBOARD_HEIGHT = 300;
+
+  function setKeyboardHeight(height: number) {
+    jest.mocked(useKeyboardState).mockImplementation((selector) => selector({ isVisible: height > 0, height }));
+  }
+
+  beforeEach(() => setKeyboardHeight(KEYBOARD_HEIGHT));
+  afterEach(() => setKeyboardHeight(0));
+
+  test('the last result can scroll above it', async () => {
+    await launchApp();
+    await searchGuide('bodrum');
+    const resultList = screen.UNSAFE_getAllByType(ScrollView).at(-1);
+    expect(StyleSheet.flatten(resultList.props.contentContainerStyle).paddingBottom).toBeGreaterThan(KEYBOARD_HEIGHT);
+  });
 });
