@@ -1,14 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { IconLabel } from '../../ui/IconLabel';
 import { TouchTarget } from '../../ui/TouchTarget';
-
-/** Above this text size the decoration would leave too little width for a long word. */
-const MAX_DECORATED_FONT_SCALE = 1.4;
+import { useRowDensity } from '../common/useRowDensity';
 
 type Props = {
   /** Decoration before the text. */
@@ -22,7 +20,7 @@ type Props = {
 
 /** An event's title, schedule and venue. With `onPress` it is one button. */
 export function EventSummary({ leading, title, schedule, venue, onPress }: Props): ReactElement {
-  const isDecorated = useWindowDimensions().fontScale <= MAX_DECORATED_FONT_SCALE;
+  const isDecorated = useRowDensity() !== 'minimal';
   const content = (
     <>
       {isDecorated && leading}

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { MILLISECONDS_PER_MINUTE } from '../time/bodrumTime';
+import { runWithTimeout } from '../time/runWithTimeout';
 import { WeatherRefusedError } from './weatherSource';
 
 const REQUEST_TIMEOUT_MILLISECONDS = 10_000;
@@ -52,7 +53,7 @@ async function requestEntry<Reading>(
   requestedAt: Date,
 ): Promise<CacheEntry<Reading>> {
   try {
-    const reading = await fetchWithTimeout(fetchReading);
+    const reading = await runWithTimeout(fetchReading, REQUEST_TIMEOUT_MILLISECONDS);
     return { status: 'success', reading, requestedAt, lifetimeMinutes: READING_LIFETIME_MINUTES };
   } catch (error) {
     if (error instanceof WeatherRefusedError) {
@@ -60,22 +61,5 @@ async function requestEntry<Reading>(
       return { status: 'refused', requestedAt, lifetimeMinutes };
     }
     return { status: 'failed', requestedAt, lifetimeMinutes: FAILURE_RETRY_MINUTES };
-  }
-}
-
-/** Rejects on timeout even when `fetchReading` ignores its signal. */
-async function fetchWithTimeout<Reading>(fetchReading: FetchReading<Reading>): Promise<Reading> {
-  const controller = new AbortController();
-  let timeoutId: ReturnType<typeof setTimeout> | undefined;
-  const timeout = new Promise<never>((_resolve, reject) => {
-    timeoutId = setTimeout(() => {
-      reject(new Error(`The weather request timed out after ${REQUEST_TIMEOUT_MILLISECONDS} ms`));
-      controller.abort();
-    }, REQUEST_TIMEOUT_MILLISECONDS);
-  });
-  try {
-    return await Promise.race([fetchReading(controller.signal), timeout]);
-  } finally {
-    clearTimeout(timeoutId);
   }
 }
