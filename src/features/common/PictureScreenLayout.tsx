@@ -39,7 +39,11 @@ export function PictureScreenLayout({ title, picture, renderActions, footer, chi
     <View style={[styles.fill, { backgroundColor: colors.background }]}>
       {isFocused && isOverPicture && <StatusBar style="light" />}
       <View
-        style={[styles.topBar, { paddingTop: insets.top }, !isOverPicture && { backgroundColor: colors.background }]}
+        style={[
+          styles.topBar,
+          { paddingTop: insets.top },
+          isOverPicture ? styles.transparentBar : { backgroundColor: colors.background },
+        ]}
       >
         {isOverPicture && <LinearGradient colors={[colors.scrim, 'transparent']} style={styles.statusBarShade} />}
         <IconButton
@@ -82,8 +86,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: spacing.sm,
-    pointerEvents: 'box-none',
   },
+  // The solid bar takes its touches, so that a tap on it reaches no control hidden beneath.
+  transparentBar: { pointerEvents: 'box-none' },
   statusBarShade: { position: 'absolute', top: 0, left: 0, right: 0, bottom: 0, opacity: 0.6, pointerEvents: 'none' },
   barTitle: { flex: 1, justifyContent: 'center', minHeight: TOP_BAR_HEIGHT, pointerEvents: 'none' },
   body: { marginTop: -radii.lg, borderTopLeftRadius: radii.lg, borderTopRightRadius: radii.lg },

@@ -23,12 +23,21 @@ type Props = PropsWithChildren<{
 /** A place in a list. The children are drawn under its name and area. */
 export function PlaceRow({ place, detail, trailing, onPress, children }: Props): ReactElement {
   const { localize } = useLocalization();
-  const hasThumbnail = useRowDensity() !== 'minimal';
+  const density = useRowDensity();
   const subtitle = [useAreaName(place.areaId), detail].filter(Boolean).join(' · ');
   return (
     <ContentCard style={styles.row}>
-      <TouchTarget onPress={onPress} style={[styles.row, styles.target]}>
-        {hasThumbnail && <GuidePicture photos={place.photos} size="thumbnail" style={styles.thumbnail} />}
+      <TouchTarget
+        onPress={onPress}
+        style={[styles.row, styles.target, trailing !== undefined && styles.beforeTrailing]}
+      >
+        {density !== 'minimal' && (
+          <GuidePicture
+            photos={place.photos}
+            size="thumbnail"
+            style={density === 'narrow' ? styles.narrowThumbnail : styles.thumbnail}
+          />
+        )}
         <View style={styles.text}>
           <AppText variant="bodyStrong">{localize(place.name)}</AppText>
           <AppText variant="caption" color="textSecondary">
@@ -45,6 +54,8 @@ export function PlaceRow({ place, detail, trailing, onPress, children }: Props):
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   target: { flex: 1, gap: spacing.md, padding: spacing.sm },
+  beforeTrailing: { paddingRight: 0 },
+  narrowThumbnail: { width: 56, height: 56, borderRadius: radii.sm },
   thumbnail: { width: 76, height: 76, borderRadius: radii.sm },
   text: { flex: 1, gap: 2 },
 });

@@ -16,9 +16,11 @@ import { GuidePicture } from '../common/GuidePicture';
 import { LanguageSheet } from '../common/LanguageSheet';
 import { SEARCH_OVERLAP } from './SearchEntry';
 
+const WORDMARK = 'MELTEM';
+
 const getShade = (opacity: number): string => applyOpacity(darkColors.background, opacity);
 
-/** The picture with the title and the language button. Shades keep the status bar and the title readable. */
+/** The picture with the app's name, the title and the language button. Shades keep the status bar and the title readable. */
 export function HomeHero(): ReactElement {
   const { t } = useLocalization();
   const { heroPictureKey } = useServices().bundledGuide;
@@ -32,8 +34,11 @@ export function HomeHero(): ReactElement {
       <View style={[styles.column, styles.topRow, { paddingTop: insets.top + spacing.xs }]}>
         <LanguageButton />
       </View>
-      <LinearGradient colors={[getShade(0), getShade(0.55), getShade(0.7)]} locations={[0, 0.36, 1]}>
+      <LinearGradient colors={[getShade(0), getShade(0.55), getShade(0.7)]} locations={[0, 0.3, 1]}>
         <View style={[styles.column, styles.titleBlock]}>
+          <AppText variant="captionStrong" color="onScrim" maxFontSizeMultiplier={1.2} style={styles.wordmark}>
+            {WORDMARK}
+          </AppText>
           <AppText variant="title" color="onScrim" role="heading">
             {t('home.title')}
           </AppText>
@@ -67,6 +72,7 @@ const styles = StyleSheet.create({
   column: { ...contentColumn, paddingHorizontal: spacing.lg },
   topRow: { flexGrow: 1, alignItems: 'flex-end' },
   titleBlock: { paddingTop: spacing.xxl, paddingBottom: SEARCH_OVERLAP + spacing.md },
+  wordmark: { letterSpacing: 1.6 },
   languageTarget: { justifyContent: 'center' },
   languagePill: {
     flexDirection: 'row',
