@@ -9,6 +9,7 @@ import { localizeText } from '../text/localizedText';
 import { getBodrumInstant } from '../time/bodrumTime';
 import { createExportFileName, type ExportFile } from './exportFile';
 import { sanitizeExportText } from './exportText';
+import { refoldLines } from './refoldLines';
 
 const PRODUCT_ID = '-//Meltem//Bodrum guide and day planner//EN';
 const UID_DOMAIN = 'app.meltem.guide';
@@ -21,6 +22,7 @@ export function createCalendarFile(plan: Plan, guideIndex: GuideIndex, language:
   const { date } = plan;
   if (!date) throw new RangeError('plan.date is required for a calendar export');
   const { visits } = computeTimeline(plan);
+  const planTitle = plan.title.trim();
 
   const events = plan.stops.map((stop, index): EventAttributes => {
     const { name, lat, lon } = resolveStopPlace(stop, guideIndex);
@@ -33,7 +35,7 @@ export function createCalendarFile(plan: Plan, guideIndex: GuideIndex, language:
       endOutputType: 'utc',
       lastModified: Date.parse(plan.updatedAt),
       title: sanitizeExportText(localizeText(name, language)),
-      description: sanitizeExportText(stop.note ? `${plan.title}\n\n${stop.note}` : plan.title),
+      description: sanitizeExportText(stop.note ? `${planTitle}\n\n${stop.note}` : planTitle),
       // Calendar apps search maps for the location, and maps know the Turkish name.
       location: sanitizeExportText(localizeText(name, 'tr')),
       geo: { lat, lon },
@@ -42,5 +44,6 @@ export function createCalendarFile(plan: Plan, guideIndex: GuideIndex, language:
 
   const { error, value } = createEvents(events, { productId: PRODUCT_ID });
   if (value === null) throw new Error(`Cannot write the calendar of plan ${plan.id}`, { cause: error });
-  return { fileName: createExportFileName(plan.title, 'ics'), mimeType: 'text/calendar', text: value };
+  // `ics` folds by characters, which makes a line of non-ASCII text too long.
+  return { fileName: createExportFileName(plan.title, 'ics'), mimeType: 'text/calendar', text: refoldLines(value) };
 }

@@ -12,7 +12,7 @@ const COORDINATE_DECIMALS = 6;
 
 /** Returns a GPX 1.1 file with a waypoint for each stop and one route through them. */
 export function createGpxFile(plan: PlanContent, guideIndex: GuideIndex, language: Language): ExportFile {
-  const title = sanitizeExportText(plan.title);
+  const title = sanitizeExportText(plan.title.trim());
   const points = plan.stops.map((stop) => {
     const { name, lat, lon } = resolveStopPlace(stop, guideIndex);
     return {

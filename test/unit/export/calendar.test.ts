@@ -76,6 +76,20 @@ describe('user text', () => {
     );
   });
 
+  test('no line exceeds 75 octets or splits a surrogate pair', () => {
+    fc.assert(
+      fc.property(userTextArbitrary, (note) => {
+        const { text } = createCalendarFile(updateStop(plan, plan.stops[0].id, { note }), fixtureGuideIndex, 'ru');
+        expect(text.split('\r\n').filter((line) => Buffer.byteLength(line) > 75 || !line.isWellFormed())).toEqual([]);
+      }),
+      { seed: 6 },
+    );
+  });
+
+  test("whitespace around a draft's title is dropped", () => {
+    expect(readDescription('Note', ' Day ')).toBe('Day\n\nNote');
+  });
+
   test('a carriage return becomes a line feed and control characters are removed', () => {
     expect(readDescription('a\rb\r\nc\u0000\u001b')).toBe('Day\n\na\nb\nc');
   });
