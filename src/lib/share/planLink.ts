@@ -1,6 +1,8 @@
 import { MAX_TITLE_LENGTH, type PlanContent, type PlanStop } from '../plan/schema';
 import { countCodePoints } from '../text/codePoints';
 import type { Language } from '../text/languages';
+import { countUtf8Bytes } from '../text/utf8';
+import { findPayloadCandidates } from './findPayloadCandidates';
 import { decodePlanPayload, encodePlanPayload, isWithinLinkLimits } from './planPayload';
 
 export const MAX_LINK_BYTES = 8192;
@@ -13,13 +15,6 @@ export const MAX_MESSAGE_LENGTH = 65_536;
 export const MAX_QR_CODE_BYTES = 1273;
 
 const APP_LINK_PREFIX = 'meltem://plan/';
-
-/**
- * Captures the payload of either link form. A payload is a JSON array that starts with a digit, so its base64url
- * starts with "Wz" and never ends in "-" or "_": those are punctuation after the link. Some chat apps add a tracking
- * query before the fragment.
- */
-const LINK_PATTERN = /(?:[Mm]eltem:\/\/plan\/|\/plan\/?(?:\?[^\s#]{0,512})?#)(Wz[\w-]*[A-Za-z0-9])/g;
 
 /** Matches the address of either link form, whatever its payload. */
 const PLAN_URL_PATTERN = /^(?:meltem:\/\/plan(?:[/?#]|$)|https?:\/\/[^?#]+\/plan\/?(?:[?#]|$))/i;
@@ -76,8 +71,11 @@ export function createPlanLink(plan: PlanContent, options: PlanLinkOptions = {})
  */
 export function parsePlanLink(text: string): SharedPlan | null {
   if (text.length > MAX_MESSAGE_LENGTH) return null;
-  const payload = [...text.matchAll(LINK_PATTERN)].pop()?.[1];
-  return payload && fitsLink(APP_LINK_PREFIX + payload) ? decodePlanPayload(payload) : null;
+  for (const payload of findPayloadCandidates(text)) {
+    const plan = fitsLink(APP_LINK_PREFIX + payload) ? decodePlanPayload(payload) : null;
+    if (plan) return plan;
+  }
+  return null;
 }
 
 /** Returns true when `url` is addressed to a plan, even if its payload cannot be read. */
@@ -86,15 +84,11 @@ export function isPlanUrl(url: string): boolean {
 }
 
 export function fitsQrCode(url: string): boolean {
-  return countBytes(url) <= MAX_QR_CODE_BYTES;
+  return countUtf8Bytes(url) <= MAX_QR_CODE_BYTES;
 }
 
 function fitsLink(url: string): boolean {
-  return countBytes(url) <= MAX_LINK_BYTES;
-}
-
-function countBytes(text: string): number {
-  return new TextEncoder().encode(text).length;
+  return countUtf8Bytes(url) <= MAX_LINK_BYTES;
 }
 
 export function hasNote(stop: PlanStop): boolean {

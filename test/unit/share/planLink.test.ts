@@ -165,6 +165,24 @@ describe('pasted text', () => {
     },
   );
 
+  test.each([
+    ['line feeds', '\n'],
+    ['CRLF', '\r\n'],
+    ['spaces', ' '],
+    ['the quote marks of an email reply', '\n> '],
+    ['zero-width spaces', '\u200b'],
+    ['soft hyphens', '\u00ad'],
+  ])('a link that was wrapped with %s is found', (_description, separator) => {
+    const wrappedUrl = url.match(/.{1,72}/g).join(separator);
+    expect(parsePlanLink(`${wrappedUrl}\nSee you there`)?.title).toBe('Old town');
+  });
+
+  test('a link that was wrapped after a hyphen or an underscore is found', () => {
+    const title = '??????>>>>>>';
+    const wrappedUrl = createPlanLink({ ...plan, title }).url.replace(/[-_]/g, '$&\n');
+    expect(parsePlanLink(wrappedUrl)?.title).toBe(title);
+  });
+
   test('links in the title and notes are passed over', () => {
     expect(parsePlanLink(`meltem://plan/x\nhttps://example.org/plan#top\n${otherUrl}\n${url}`).title).toBe('Old town');
   });
