@@ -6,6 +6,7 @@ import { SaveCopyButton } from '../features/share/SaveCopyButton';
 import { SharedPlanHeader } from '../features/share/SharedPlanHeader';
 import { useGuideIndex } from '../hooks/useGuideIndex';
 import { useLocalization } from '../i18n/LocalizationProvider';
+import { matchPlanToGuide } from '../lib/share/matchPlanToGuide';
 import { parsePlanLink } from '../lib/share/planLink';
 import type { RootScreenProps } from '../navigation/routes';
 import { EmptyStateView } from '../ui/EmptyStateView';
@@ -15,9 +16,12 @@ import { ScreenScrollView } from '../ui/ScreenScrollView';
 
 export function SharedPlanScreen({ route, navigation }: RootScreenProps<'SharedPlan'>): ReactElement {
   const { t } = useLocalization();
-  const { placesById } = useGuideIndex();
+  const guideIndex = useGuideIndex();
   const { text } = route.params;
-  const plan = useMemo(() => parsePlanLink(text), [text]);
+  const plan = useMemo(() => {
+    const sentPlan = parsePlanLink(text);
+    return sentPlan && matchPlanToGuide(sentPlan, guideIndex);
+  }, [text, guideIndex]);
 
   if (!plan) {
     return (
@@ -40,7 +44,7 @@ export function SharedPlanScreen({ route, navigation }: RootScreenProps<'SharedP
       <ScreenScrollView>
         <SharedPlanHeader plan={plan} />
         <RouteSummaryCard plan={plan} />
-        {plan.stops.some((stop) => !placesById.has(stop.placeId)) && (
+        {plan.stops.some((stop) => !guideIndex.placesById.has(stop.placeId)) && (
           <NoticeBanner tone="info" message={t('sharedPlan.unknownPlaces')} />
         )}
         <PlanTimeline plan={plan} />

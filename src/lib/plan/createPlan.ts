@@ -51,6 +51,12 @@ export function createStop(place: Place): PlanStop {
   };
 }
 
+/** Returns `stop` with a new snapshot of its place, or unchanged if the guide does not list the place. */
+export function refreshSnapshot(stop: PlanStop, guideIndex: GuideIndex): PlanStop {
+  const place = guideIndex.placesById.get(stop.placeId);
+  return place ? { ...stop, placeSnapshot: createPlaceSnapshot(place) } : stop;
+}
+
 export function createPlaceSnapshot({ name, lat, lon, isBoatOnly }: Place): PlaceSnapshot {
   return isBoatOnly ? { name, lat, lon, isBoatOnly } : { name, lat, lon };
 }

@@ -1,10 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { moveStop, updateStop } from '../../../src/lib/plan/editPlan';
 import { createPlanLink } from '../../../src/lib/share/planLink';
 import { fixtureGuide, fixtureGuideIndex } from '../../support/fixtureGuide';
 import { createFixturePlan } from '../../support/fixturePlan';
 import { pressControl } from '../../support/interactions';
+import { doubleTap } from '../../support/planInteractions';
 import { launchWithUrl } from '../../support/planSharing';
 
 const plan = createFixturePlan(undefined, { date: '2027-07-10' });
@@ -43,11 +44,7 @@ test("a copy of one's own plan does not overwrite it", async () => {
 
 test('a double tap stores one plan', async () => {
   const app = await launchWithUrl(url);
-  const button = screen.getByRole('button', { name: 'Save copy' });
-  await act(async () => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
+  await doubleTap('Save copy');
   expect(app.getStoredPlans()).toHaveLength(1);
 });
 
@@ -73,4 +70,11 @@ test("a place that the recipient's guide lacks imports from its snapshot", async
   expect(screen.getByText(/Some places aren't in your guide/)).toBeOnTheScreen();
   await pressControl('Save copy');
   expect(app.getStoredPlans()[0].stops[2].placeSnapshot).toEqual(plan.stops[2].placeSnapshot);
+});
+
+test("a copy stores the recipient's name and position for a listed place", async () => {
+  const sentStop = { ...plan.stops[0], placeSnapshot: { name: { en: 'Former name' }, lat: 37.1, lon: 27.3 } };
+  const app = await launchWithUrl(createPlanLink({ ...plan, stops: [sentStop] }).url);
+  await pressControl('Save copy');
+  expect(app.getStoredPlans()[0].stops[0].placeSnapshot).toEqual(plan.stops[0].placeSnapshot);
 });
