@@ -15,8 +15,6 @@ export type Sunset = {
   sunsetMinutes: number;
   /** The number of stops reached by sunset: the marker is drawn after that many stops. */
   precedingStopCount: number;
-  /** Set when the sun sets during this stop's visit. */
-  stopId?: string;
 };
 
 /** `position` is within the region, where the sun rises and sets every day. */
@@ -38,6 +36,5 @@ export function findSunset(plan: PlanContent, guideIndex: GuideIndex): Sunset | 
   if (!plan.date) return undefined;
   const { sunsetMinutes } = computePlanDaylight(plan.date, plan.startAreaId, guideIndex);
   const precedingVisits = computeTimeline(plan).visits.filter((visit) => visit.arrivalMinutes <= sunsetMinutes);
-  const currentIndex = precedingVisits.findIndex((visit) => visit.departureMinutes > sunsetMinutes);
-  return { sunsetMinutes, precedingStopCount: precedingVisits.length, stopId: plan.stops[currentIndex]?.id };
+  return { sunsetMinutes, precedingStopCount: precedingVisits.length };
 }

@@ -1,6 +1,6 @@
 import type { GuideIndex } from '../guide/guideIndex';
 import { findShortestOrder } from './findShortestOrder';
-import { computeLeg, EMPTY_LEG, getLeg, isBoatLeg, type Leg, replaceLeg } from './legs';
+import { computeLeg, EMPTY_LEG, findManualLeg, getLeg, isBoatLeg, type Leg, replaceLeg } from './legs';
 import type { Plan, PlanStop } from './schema';
 import { computeTimeline } from './timeline';
 
@@ -49,17 +49,5 @@ function isBoatStop(stops: PlanStop[], index: number): boolean {
  */
 function selectLeg({ stops, mode }: Plan, origin: PlanStop, destination: PlanStop, guideIndex: GuideIndex): Leg {
   if (stops[stops.indexOf(destination) - 1]?.placeId === origin.placeId) return getLeg(destination);
-  return (
-    findManualLeg(stops, origin.placeId, destination.placeId) ??
-    findManualLeg(stops, destination.placeId, origin.placeId) ??
-    computeLeg(origin, destination, mode, guideIndex)
-  );
-}
-
-function findManualLeg(stops: PlanStop[], originId: string, destinationId: string): Leg | undefined {
-  const manualStop = stops.find(
-    (stop, index) =>
-      stop.travelSource === 'manual' && stop.placeId === destinationId && stops[index - 1]?.placeId === originId,
-  );
-  return manualStop && getLeg(manualStop);
+  return findManualLeg(stops, origin.placeId, destination.placeId) ?? computeLeg(origin, destination, mode, guideIndex);
 }

@@ -1,7 +1,7 @@
 import type { GuideIndex } from '../guide/guideIndex';
 import { MAX_STOP_COUNT, type Place, type TravelMode } from '../guide/schema';
-import { createPlaceSnapshot, createStop } from './createPlan';
-import { computeLeg, EMPTY_LEG, isBoatLeg, replaceLeg } from './legs';
+import { createStop, refreshSnapshot } from './createPlan';
+import { computeLeg, EMPTY_LEG, findManualLeg, isBoatLeg, type Leg, replaceLeg } from './legs';
 import type { Plan, PlanStop } from './schema';
 
 export function isPlanFull(plan: Pick<Plan, 'stops'>): boolean {
@@ -45,43 +45,45 @@ export function setManualLeg(plan: Plan, stopId: string, travelMinutes: number):
 
 /** Returns the leg that arrives at `stopId` to its bundled or estimated value. */
 export function resetLeg(plan: Plan, stopId: string, guideIndex: GuideIndex): Plan {
-  return recomputeLegs(plan, guideIndex, (_origin, stop) => stop.id === stopId);
-}
-
-/** Changes the mode and recomputes the land legs. Minutes entered for a boat leg do not depend on the mode. */
-export function setMode(plan: Plan, mode: TravelMode, guideIndex: GuideIndex): Plan {
-  if (mode === plan.mode) return plan;
-  return recomputeLegs({ ...plan, mode }, guideIndex, (origin, stop) => !isBoatLeg(origin, stop));
-}
-
-/** Refreshes the snapshots of listed places and recomputes every leg that is not manual. */
-export function recalculateLegs(plan: Plan, guideIndex: GuideIndex): Plan {
-  const stops = plan.stops.map((stop) => {
-    const place = guideIndex.placesById.get(stop.placeId);
-    return place ? { ...stop, placeSnapshot: createPlaceSnapshot(place) } : stop;
-  });
-  return recomputeLegs({ ...plan, stops }, guideIndex, (_origin, stop) => stop.travelSource !== 'manual');
-}
-
-/** Replaces the stop list and recomputes only the legs whose origin changed. */
-export function replaceStops(plan: Plan, stops: PlanStop[], guideIndex: GuideIndex): Plan {
-  const originIdsByStopId = new Map(plan.stops.map((stop, index) => [stop.id, plan.stops[index - 1]?.placeId]));
-  return recomputeLegs(
-    { ...plan, stops },
-    guideIndex,
-    (origin, stop) => originIdsByStopId.get(stop.id) !== origin.placeId,
+  return updateLegs(plan, (origin, stop) =>
+    stop.id === stopId ? computeLeg(origin, stop, plan.mode, guideIndex) : undefined,
   );
 }
 
-function recomputeLegs(
-  plan: Plan,
-  guideIndex: GuideIndex,
-  isLegStale: (origin: PlanStop, stop: PlanStop) => boolean,
-): Plan {
+/** Changes the mode and recomputes the legs. Minutes entered for a boat leg do not depend on the mode. */
+export function setMode(plan: Plan, mode: TravelMode, guideIndex: GuideIndex): Plan {
+  if (mode === plan.mode) return plan;
+  return updateLegs({ ...plan, mode }, (origin, stop) =>
+    isBoatLeg(origin, stop) && stop.travelSource === 'manual' ? undefined : computeLeg(origin, stop, mode, guideIndex),
+  );
+}
+
+/** Refreshes the snapshots of listed places and recomputes every leg. A manual leg keeps its minutes. */
+export function recalculateLegs(plan: Plan, guideIndex: GuideIndex): Plan {
+  const stops = plan.stops.map((stop) => refreshSnapshot(stop, guideIndex));
+  return updateLegs({ ...plan, stops }, (origin, stop) => {
+    const leg = computeLeg(origin, stop, plan.mode, guideIndex);
+    const { travelMinutesFromPrev, travelSource } = stop;
+    return travelSource === 'manual' ? { ...leg, travelMinutesFromPrev, travelSource } : leg;
+  });
+}
+
+/** Replaces the stop list. A leg whose origin changed takes the minutes entered for its pair, or is recomputed. */
+function replaceStops(plan: Plan, stops: PlanStop[], guideIndex: GuideIndex): Plan {
+  const originIdsByStopId = new Map(plan.stops.map((stop, index) => [stop.id, plan.stops[index - 1]?.placeId]));
+  return updateLegs({ ...plan, stops }, (origin, stop) => {
+    if (originIdsByStopId.get(stop.id) === origin.placeId) return undefined;
+    return findManualLeg(plan.stops, origin.placeId, stop.placeId) ?? computeLeg(origin, stop, plan.mode, guideIndex);
+  });
+}
+
+/** Clears the first stop's leg and gives each other stop the result of `getNewLeg`; undefined keeps its leg. */
+function updateLegs(plan: Plan, getNewLeg: (origin: PlanStop, stop: PlanStop) => Leg | undefined): Plan {
   const stops = plan.stops.map((stop, index) => {
     const origin = plan.stops[index - 1];
     if (!origin) return stop.travelMinutesFromPrev === undefined ? stop : replaceLeg(stop, EMPTY_LEG);
-    return isLegStale(origin, stop) ? replaceLeg(stop, computeLeg(origin, stop, plan.mode, guideIndex)) : stop;
+    const leg = getNewLeg(origin, stop);
+    return leg ? replaceLeg(stop, leg) : stop;
   });
   return { ...plan, stops };
 }

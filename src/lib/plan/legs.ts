@@ -7,6 +7,8 @@ export type Leg = Pick<ItineraryStop, 'travelMinutesFromPrev' | 'travelMeters' |
 
 export type LegEndpoint = Pick<PlanStop, 'placeId' | 'placeSnapshot'>;
 
+type BundledLeg = { otherPlaceId: string; leg: Leg };
+
 /** The travel fields of a first stop, and of a boat leg whose minutes the user has not entered. */
 export const EMPTY_LEG: Leg = { travelSource: 'estimate' };
 
@@ -22,8 +24,10 @@ export function computeLeg(
   mode: TravelMode,
   guideIndex: GuideIndex,
 ): Leg {
-  const bundledLeg = findBundledLeg(origin.placeId, destination.placeId, mode, guideIndex);
-  if (bundledLeg) return bundledLeg;
+  const bundledLeg = findBundledLegs(origin.placeId, mode, guideIndex).find(
+    ({ otherPlaceId }) => otherPlaceId === destination.placeId,
+  );
+  if (bundledLeg) return bundledLeg.leg;
   if (isBoatLeg(origin, destination)) return EMPTY_LEG;
   const { travelMinutes, travelMeters } = estimateLeg(origin.placeSnapshot, destination.placeSnapshot, mode);
   return { travelMinutesFromPrev: travelMinutes, travelMeters, travelSource: 'estimate' };
@@ -40,24 +44,27 @@ export function getLeg({ travelMinutesFromPrev, travelMeters, travelSource }: Le
   return { travelMinutesFromPrev, travelMeters, travelSource };
 }
 
-/** A bundled leg applies in both directions. */
-function findBundledLeg(
-  originId: string,
-  destinationId: string,
-  mode: TravelMode,
-  guideIndex: GuideIndex,
-): Leg | undefined {
+/** Returns the minutes that the user entered between the two places in `stops`, in this direction or else the other. */
+export function findManualLeg(stops: PlanStop[], originId: string, destinationId: string): Leg | undefined {
+  const findStop = (fromId: string, toId: string): PlanStop | undefined =>
+    stops.find(
+      (stop, index) => stop.travelSource === 'manual' && stop.placeId === toId && stops[index - 1]?.placeId === fromId,
+    );
+  const manualStop = findStop(originId, destinationId) ?? findStop(destinationId, originId);
+  return manualStop && getLeg(manualStop);
+}
+
+/** Returns the guide's bundled legs that start or end at `placeId`. A bundled leg applies in both directions. */
+export function findBundledLegs(placeId: string, mode: TravelMode, guideIndex: GuideIndex): BundledLeg[] {
+  const bundledLegs: BundledLeg[] = [];
   for (const itinerary of guideIndex.guide.itineraries) {
     if (itinerary.mode !== mode) continue;
-    const bundledStop = itinerary.stops.find((stop, index) => {
-      if (stop.travelSource !== 'bundled') return false;
-      const previousId = itinerary.stops[index - 1]?.placeId;
-      return (
-        (previousId === originId && stop.placeId === destinationId) ||
-        (previousId === destinationId && stop.placeId === originId)
-      );
+    itinerary.stops.forEach((stop, index) => {
+      const origin = itinerary.stops[index - 1];
+      if (!origin || stop.travelSource !== 'bundled') return;
+      if (origin.placeId === placeId) bundledLegs.push({ otherPlaceId: stop.placeId, leg: getLeg(stop) });
+      if (stop.placeId === placeId) bundledLegs.push({ otherPlaceId: origin.placeId, leg: getLeg(stop) });
     });
-    if (bundledStop) return getLeg(bundledStop);
   }
-  return undefined;
+  return bundledLegs;
 }

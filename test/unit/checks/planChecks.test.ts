@@ -129,6 +129,6 @@ describe('new warnings', () => {
 
   test('a return that becomes late is new', () => {
     const plan = createFixturePlan(['bitez-beach', 'castle'], { mode: 'drive', returnTime: '11:15' });
-    expect(findAfterSwap(plan)).toEqual([{ kind: 'lateReturn', lateMinutes: 7 }]);
+    expect(findAfterSwap(plan)).toEqual([{ kind: 'lateReturn', lateMinutes: 11 }]);
   });
 });

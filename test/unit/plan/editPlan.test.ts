@@ -84,3 +84,24 @@ test('addStop leaves a plan of 15 stops unchanged', () => {
   const plan = createFixturePlan(Array(15).fill('castle'));
   expect(addStop(plan, fixtureGuide.places[1], guideIndex)).toBe(plan);
 });
+
+test('swapping the ends of a boat leg keeps its entered minutes', () => {
+  const plan = createPlanWithManualLeg(['castle', 'orak-island'], 1);
+  expect(moveStop(plan, 1, 0, guideIndex).stops[1].travelMinutesFromPrev).toBe(99);
+});
+
+test('the boat leg back takes the minutes entered for the boat leg out', () => {
+  const plan = createPlanWithManualLeg(['castle', 'orak-island'], 1);
+  expect(addStop(plan, guideIndex.placesById.get('castle')!, guideIndex).stops[2].travelMinutesFromPrev).toBe(99);
+});
+
+test('removing a repeated stop keeps the minutes entered between the same places', () => {
+  const plan = createPlanWithManualLeg(['castle', 'orak-island', 'orak-island'], 1);
+  expect(removeStop(plan, plan.stops[1].id, guideIndex).stops[1].travelMinutesFromPrev).toBe(99);
+});
+
+test('recalculateLegs drops the land distance of a manual leg that has become a boat leg', () => {
+  const plan = createPlanWithManualLeg(['castle', 'theatre'], 1);
+  const places = fixtureGuide.places.map((place) => (place.id === 'theatre' ? { ...place, isBoatOnly: true } : place));
+  expect(recalculateLegs(plan, createGuideIndex({ ...fixtureGuide, places })).stops[1].travelMeters).toBeUndefined();
+});
