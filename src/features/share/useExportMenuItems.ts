@@ -3,16 +3,18 @@ import { useShowToast } from '../../hooks/useShowToast';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import { createCalendarFile } from '../../lib/export/calendar';
 import { createGpxFile } from '../../lib/export/gpx';
+import { findPlanErrors } from '../../lib/plan/findPlanErrors';
 import type { Plan } from '../../lib/plan/schema';
 import { useServices } from '../../services/ServicesContext';
 import type { MenuItem } from '../../ui/MenuSheet';
+import { describePlanError } from '../common/describePlanError';
 
 const EXPORT_FORMATS = {
   calendar: { createFile: createCalendarFile, uniformTypeIdentifier: 'com.apple.ical.ics' },
   gpx: { createFile: createGpxFile, uniformTypeIdentifier: 'com.topografix.gpx' },
 };
 
-/** Returns the calendar and GPX commands. A disabled command's description names what `plan` lacks. */
+/** Returns the calendar and GPX commands. A disabled command's description says what to correct in `plan`. */
 export function useExportMenuItems(plan: Plan): MenuItem[] {
   const { t, language } = useLocalization();
   const guideIndex = useGuideIndex();
@@ -29,21 +31,22 @@ export function useExportMenuItems(plan: Plan): MenuItem[] {
     }
   }
 
-  const stopError = plan.stops.length === 0 ? t('planExport.needsStop') : undefined;
-  const calendarError = stopError ?? (plan.date ? undefined : t('planExport.needsDate'));
+  const [errorMessage] = findPlanErrors(plan).map(describePlanError);
+  const disabledReason = errorMessage && t(errorMessage.messageKey, errorMessage.values);
+  const calendarDisabledReason = disabledReason ?? (plan.date ? undefined : t('planExport.needsDate'));
   return [
     {
       icon: 'event',
       label: t('planExport.calendar'),
-      description: calendarError ?? t('planExport.calendarHint'),
-      isDisabled: calendarError !== undefined,
+      description: calendarDisabledReason ?? t('planExport.calendarHint'),
+      isDisabled: calendarDisabledReason !== undefined,
       onPress: () => void exportPlan('calendar'),
     },
     {
       icon: 'route',
       label: t('planExport.gpx'),
-      description: stopError ?? t('planExport.gpxHint'),
-      isDisabled: stopError !== undefined,
+      description: disabledReason ?? t('planExport.gpxHint'),
+      isDisabled: disabledReason !== undefined,
       onPress: () => void exportPlan('gpx'),
     },
   ];

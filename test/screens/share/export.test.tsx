@@ -2,12 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { createFixturePlan } from '../../support/fixturePlan';
 import { pressControl } from '../../support/interactions';
-import { launchInEditor } from '../../support/planSharing';
+import { addNote, launchEditor } from '../../support/planInteractions';
 
 const plan = createFixturePlan(undefined, { title: 'Meer & Burg <3', date: '2027-07-10' });
 
 async function openMenu(exportedPlan) {
-  const { services } = await launchInEditor(exportedPlan);
+  const { services } = await launchEditor(exportedPlan);
   await pressControl('More');
   return services.shareSheet;
 }
@@ -41,7 +41,14 @@ test('the calendar export of an undated plan is disabled with its reason', async
 
 test('the GPX export of a plan without stops is disabled with its reason', async () => {
   await openMenu(createFixturePlan([]));
-  expect(screen.getByRole('button', { name: 'Export GPX, Add a stop first' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Export GPX, Add at least one stop' })).toBeDisabled();
+});
+
+test.each(['Export to calendar', 'Export GPX'])('%s is disabled for a draft with an oversized note', async (label) => {
+  await launchEditor(plan);
+  await addNote(2, 'a'.repeat(501));
+  await pressControl('More');
+  expect(screen.getByRole('button', { name: `${label}, Shorten the note at stop 2 to 500 characters` })).toBeDisabled();
 });
 
 test('a failed export is reported', async () => {

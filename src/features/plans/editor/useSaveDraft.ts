@@ -4,8 +4,7 @@ import { Keyboard } from 'react-native';
 
 import { useStores } from '../../../hooks/useAppStore';
 import { findPlanErrors } from '../../../lib/plan/findPlanErrors';
-import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from '../../../lib/plan/schema';
-import type { ToastRequest } from '../../../store/toastStore';
+import { describePlanError } from '../../common/describePlanError';
 import { getCurrentPlan } from '../usePlanSelector';
 
 type SaveDraft = {
@@ -28,11 +27,7 @@ export function useSaveDraft(planId: string): SaveDraft {
     if (!plan) return false;
     const [error] = findPlanErrors(plan);
     if (!error) return true;
-    const values: ToastRequest['values'] =
-      error.kind === 'noteTooLong'
-        ? { maximum: MAX_NOTE_LENGTH, number: error.stopIndex + 1 }
-        : { maximum: MAX_TITLE_LENGTH };
-    showToast({ messageKey: `editor.errors.${error.kind}`, values, isError: true });
+    showToast({ ...describePlanError(error), isError: true });
     return false;
   }
 
