@@ -4,10 +4,14 @@ import path from 'node:path';
 
 import * as v from 'valibot';
 
+import { createConditionsStore } from '../../../dev/fakes/conditions';
+import { createMemoryGuideFileStore } from '../../../dev/fakes/memoryGuideFileStore';
+import { createGuideRepository } from '../../../src/lib/guide/guideRepository';
 import { GUIDE_SCHEMA_VERSION, manifestSchema } from '../../../src/lib/guide/manifest';
 import { findReferenceErrors } from '../../../src/lib/guide/references';
 import { guideSchema } from '../../../src/lib/guide/schema';
 import { parsePlanLink } from '../../../src/lib/share/planLink';
+import { createDelaysStore } from '../../../src/store/delaysStore';
 import { createDraftsStore } from '../../../src/store/draftsStore';
 import { createFavouritesStore } from '../../../src/store/favouritesStore';
 import { createPlansStore } from '../../../src/store/plansStore';
@@ -55,6 +59,25 @@ test('favourites open whole', async () => {
   const store = createFavouritesStore(createStorage('favourites', 'favourites.json'), jest.fn());
 
   expect((await loadState(store)).placeIds).toEqual(['orak-island', 'castle']);
+});
+
+test('delays open whole', async () => {
+  const { logsByPlanId } = await loadState(createDelaysStore(createStorage('delays', 'delays.json'), jest.fn()));
+
+  expect(logsByPlanId).toEqual(readJsonFixture('delays.json').data);
+});
+
+test('the update record activates its downloaded guide', async () => {
+  const files = new Map([['1/v1/guide.json', Buffer.from(readFixture('guide/v1/guide.json'))]]);
+  const fileStore = createMemoryGuideFileStore(createConditionsStore(), files);
+  const bundledVersion = 0;
+
+  const repository = createGuideRepository(createStorage('guideUpdate', 'guide-update.json'), fileStore);
+
+  expect(await repository.load(bundledVersion)).toEqual({
+    lastUpdateCheck: '2027-07-01T06:00:00.000Z',
+    release: { version: 1, publishedAt: '2027-01-11T00:00:00.000Z', guide: readJsonFixture('guide/v1/guide.json') },
+  });
 });
 
 test.each(['app-link.txt', 'web-link.txt'])('the link in %s opens whole', (file) => {
