@@ -2,11 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { createFixturePlan } from '../support/fixturePlan';
 import { pressControl } from '../support/interactions';
-import { launchInEditor, launchWithUrl, sendMessage } from '../support/planSharing';
+import { launchEditor } from '../support/planInteractions';
+import { launchWithUrl, sendMessage } from '../support/planSharing';
 
 test('check 10: a shared link opens a preview on a second device, and Save copy stores the plan', async () => {
   const plan = createFixturePlan(undefined, { date: '2027-07-10' });
-  const sender = await launchInEditor(plan);
+  const sender = await launchEditor(plan);
   await pressControl('Share');
   const url = (await sendMessage(sender)).split('\n').pop();
   screen.unmount();

@@ -15,7 +15,7 @@ import type { Services } from '../../src/services/types';
 import { fixtureGuide } from './fixtureGuide';
 import { createMemoryStorage } from './memoryStorage';
 
-type LaunchOptions = {
+export type LaunchOptions = {
   guide?: Guide;
   plans?: Plan[];
   storedItems?: Record<string, string>;
@@ -60,6 +60,7 @@ export async function launchApp({
     urlOpener: { openUrl: jest.fn(async () => {}) },
     shareSheet: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
     dateTimeInput: { presentation: 'inline', Picker: TextPicker },
+    systemTheme: { setAppearance: jest.fn(), setNavigationBarScheme: jest.fn() },
     location: createFakeLocationSource(conditions),
     guideFileStore: createMemoryGuideFileStore(conditions),
     ...options.services,

@@ -2,11 +2,11 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import type { MapViewProps } from '../../src/services/mapView';
 import { advanceTime, selectTab } from './interactions';
-import { launchApp } from './launchApp';
+import { launchApp, type LaunchOptions } from './launchApp';
 
 const CAMERA_MOVE_MILLISECONDS = 400;
 
-export async function launchMap(options: Parameters<typeof launchApp>[0] = {}) {
+export async function launchMap(options: LaunchOptions = {}) {
   const app = await launchApp(options);
   await selectTab('Map');
   return app;

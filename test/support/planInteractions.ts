@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { Plan } from '../../src/lib/plan/schema';
 import { createFixturePlan } from './fixturePlan';
 import { enterText, pressControl, selectTab } from './interactions';
-import { launchApp } from './launchApp';
+import { launchApp, type LaunchOptions } from './launchApp';
 
 export async function openPlan(title: string) {
   await selectTab('Plans');
@@ -11,7 +11,7 @@ export async function openPlan(title: string) {
 }
 
 /** Launches the app with `plan` saved and opens it in the editor. */
-export async function launchEditor(plan: Plan = createFixturePlan(), options: Parameters<typeof launchApp>[0] = {}) {
+export async function launchEditor(plan: Plan = createFixturePlan(), options: LaunchOptions = {}) {
   const app = await launchApp({ plans: [plan], ...options });
   await openPlan(plan.title);
   return app;

@@ -1,11 +1,8 @@
 import { act } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import type { Plan } from '../../src/lib/plan/schema';
-import { pressControl, selectTab } from './interactions';
-import { launchApp } from './launchApp';
-
-type LaunchOptions = Parameters<typeof launchApp>[0];
+import { pressControl } from './interactions';
+import { launchApp, type LaunchOptions } from './launchApp';
 
 /** Launches the app as the system does for a tapped link. */
 export function launchWithUrl(url: string, options?: LaunchOptions) {
@@ -17,14 +14,6 @@ export function launchWithUrl(url: string, options?: LaunchOptions) {
 export function receiveUrl(url: string) {
   const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall!;
   return act(async () => listener({ url }));
-}
-
-/** Launches the app with `plan` saved and opens it in the editor. */
-export async function launchInEditor(plan: Plan, options?: LaunchOptions) {
-  const app = await launchApp({ plans: [plan], ...options });
-  await selectTab('Plans');
-  await pressControl(new RegExp(`^${plan.title}`));
-  return app;
 }
 
 /** Presses the open share sheet's Share button and returns the text that reaches the system's sheet. */

@@ -5,7 +5,8 @@ import { createPlanLink } from '../../../src/lib/share/planLink';
 import { createFixturePlan } from '../../support/fixturePlan';
 import { advanceTime, enterText, pressControl } from '../../support/interactions';
 import { launchApp } from '../../support/launchApp';
-import { launchInEditor, launchWithUrl, receiveUrl } from '../../support/planSharing';
+import { launchEditor } from '../../support/planInteractions';
+import { launchWithUrl, receiveUrl } from '../../support/planSharing';
 
 const plan = createFixturePlan(undefined, { title: 'From Ada' });
 const { url } = createPlanLink(plan);
@@ -73,7 +74,7 @@ test('a second link replaces the open preview', async () => {
 });
 
 test.each(['Back', 'Save copy'])('%s returns to an open editor with its unsaved changes', async (buttonName) => {
-  await launchInEditor(createFixturePlan());
+  await launchEditor(createFixturePlan());
   await enterText('Plan title', 'Unsaved title');
   await receiveUrl(url);
   await pressControl(buttonName);

@@ -9,7 +9,8 @@ import { fixtureGuideIndex } from '../../support/fixtureGuide';
 import { createFixturePlan } from '../../support/fixturePlan';
 import { pressControl, selectTab } from '../../support/interactions';
 import { launchApp } from '../../support/launchApp';
-import { launchInEditor, sendMessage } from '../../support/planSharing';
+import { launchEditor } from '../../support/planInteractions';
+import { sendMessage } from '../../support/planSharing';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
@@ -23,7 +24,7 @@ function createPlanWithNotes(stopCount, note) {
 }
 
 async function openShareSheet(sharedPlan, options) {
-  const app = await launchInEditor(sharedPlan, options);
+  const app = await launchEditor(sharedPlan, options);
   await pressControl('Share');
   return app;
 }
