@@ -1,7 +1,7 @@
 import { CATEGORIES, type Guide, type Place } from '../guide/schema';
 import { CATEGORY_VOCABULARY } from './categoryVocabulary';
 import { normalizeSearchText } from './normalizeSearchText';
-import { findCorrections, getRequiredSubstring, isChineseTerm, parseQueryTerms } from './searchTerms';
+import { findCorrections, getRequiredSubstring, isChineseTerm, isStopWord, parseQueryTerms } from './searchTerms';
 
 type SearchEntry = {
   place: Place;
@@ -36,25 +36,31 @@ export function createSearchIndex({ places, areas }: Pick<Guide, 'places' | 'are
 }
 
 /**
- * Returns the places that match every word of `query`, best first. One typo is forgiven when nothing matches exactly.
- * A query without a letter or digit returns no places.
+ * Returns the places that match every word of `query`, best first. When nothing matches exactly, stop words are
+ * ignored and one typo is forgiven. A query without a letter or digit returns no places.
  */
 export function searchPlaces({ entries }: SearchIndex, query: string): Place[] {
-  const terms = parseQueryTerms(query);
-  if (terms.length === 0) return [];
-
-  let matches = findMatches(entries, terms);
-  if (matches.length === 0 && terms.some(isChineseTerm)) {
-    // Chinese has no spaces, so one term may hold several words, such as an area and a category.
-    matches = findMatches(
-      entries,
-      terms.flatMap((term) => (isChineseTerm(term) ? [...term] : term)),
-    );
-  }
-  if (matches.length === 0) matches = findMatchesWithTypo(entries, terms);
-
+  const matches = findMatchesWithFallbacks(entries, parseQueryTerms(query));
   matches.sort((first, second) => first.penalty - second.penalty);
   return [...new Set(matches.map((match) => match.place))];
+}
+
+function findMatchesWithFallbacks(entries: readonly SearchEntry[], terms: string[]): Match[] {
+  if (terms.length === 0) return [];
+  const exactMatches = findMatches(entries, terms);
+  if (exactMatches.length > 0) return exactMatches;
+
+  if (terms.some(isStopWord)) {
+    const keywords = terms.filter((term) => !isStopWord(term));
+    return findMatchesWithFallbacks(entries, keywords);
+  }
+  if (terms.some(isChineseTerm)) {
+    // Chinese has no spaces, so one term may hold several words, such as an area and a category.
+    const splitTerms = terms.flatMap((term) => (isChineseTerm(term) ? [...term] : term));
+    const characterMatches = findMatches(entries, splitTerms);
+    if (characterMatches.length > 0) return characterMatches;
+  }
+  return findMatchesWithTypo(entries, terms);
 }
 
 function normalizeNames(names: string[]): string {

@@ -7,6 +7,9 @@ const MAX_TERM_COUNT = 16;
 const MIN_INFIX_LENGTH = 3;
 const MIN_TYPO_LENGTH = 4;
 
+/** Articles and prepositions of English, German and Russian, normalised. Turkish and Chinese have none as separate terms. */
+const STOP_WORDS = new Set('the a in at on of near der die das im am bei von в на у около'.split(' '));
+
 const CHINESE_CHARACTER = /[\u3400-\u9fff]/;
 const WORD_OR_CHINESE_RUN = /[\u3400-\u9fff]+|[^\s\u3400-\u9fff]+/g;
 
@@ -14,6 +17,10 @@ const WORD_OR_CHINESE_RUN = /[\u3400-\u9fff]+|[^\s\u3400-\u9fff]+/g;
 export function parseQueryTerms(query: string): string[] {
   const terms = normalizeSearchText(query.slice(0, MAX_QUERY_LENGTH)).match(WORD_OR_CHINESE_RUN) ?? [];
   return terms.slice(0, MAX_TERM_COUNT);
+}
+
+export function isStopWord(term: string): boolean {
+  return STOP_WORDS.has(term);
 }
 
 export function isChineseTerm(term: string): boolean {

@@ -62,6 +62,19 @@ describe('spelling', () => {
   });
 });
 
+describe('stop words', () => {
+  test.each(['restaurants in bitez', 'Restaurant bei Bitez', 'рестораны в Битезе', 'the lemon in bitez'])(
+    'are ignored in "%s"',
+    (query) => {
+      expect(searchIds(query)).toEqual(['lemon']);
+    },
+  );
+
+  test('match no place on their own', () => {
+    expect(searchIds('near the')).toEqual([]);
+  });
+});
+
 describe('Chinese', () => {
   test('matches by substring', () => {
     expect(searchIds('城堡')).toEqual(['castle']);
