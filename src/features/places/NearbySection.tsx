@@ -12,6 +12,9 @@ import { SectionHeading } from '../../ui/SectionHeading';
 import { PlaceRow } from '../common/PlaceRow';
 import { FavouriteButton } from './FavouriteButton';
 
+/** A shorter distance is within the error of the positions, and places on one site share theirs. */
+const MIN_SHOWN_METERS = 20;
+
 export function NearbySection({ origin }: { origin: Place }): ReactElement | null {
   const { t, formatDistance } = useLocalization();
   const { guide } = useGuideIndex();
@@ -36,7 +39,10 @@ export function NearbySection({ origin }: { origin: Place }): ReactElement | nul
             trailing={<FavouriteButton place={place} />}
             onPress={() => openPlace(place.id)}
           >
-            <IconLabel icon={place.isBoatOnly ? 'directions-boat' : 'near-me'} label={formatDistance(meters)} />
+            <IconLabel
+              icon={place.isBoatOnly ? 'directions-boat' : 'near-me'}
+              label={meters < MIN_SHOWN_METERS ? t('place.closeBy') : formatDistance(meters)}
+            />
           </PlaceRow>
         ))}
       </View>

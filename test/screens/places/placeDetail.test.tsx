@@ -138,6 +138,13 @@ test('nearby places are listed nearest first', async () => {
   expect(nearbyNames).toEqual(['Bodrum Marina', 'Mausoleum', 'Ancient Theatre']);
 });
 
+test('a nearby place at the same position reads "Close by"', async () => {
+  const hotel = createFixturePlace({ id: 'hotel', name: { en: 'Grand Hotel' } });
+  await launchApp({ guide: createGuideWithPlaces(hotel, createFixturePlace({ id: 'spa' })) });
+  await openPlace('Grand Hotel');
+  expect(screen.getByText('Close by')).toBeVisible();
+});
+
 test('going back from a nearby place returns to the first place', async () => {
   await launchApp();
   await openPlace('Bodrum Castle');
