@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../theme/tokens';
+import { DISABLED_OPACITY, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { TouchTarget } from './TouchTarget';
@@ -25,11 +25,17 @@ export function ListRow({
   isDestructive = false,
   ...targetProps
 }: Props): ReactElement {
+  // The description of a disabled row says why, so it is the one part that keeps its contrast.
+  const disabledStyle = targetProps.disabled && styles.disabled;
   return (
     <TouchTarget {...targetProps} aria-label={description ? `${label}, ${description}` : label} style={styles.row}>
-      {icon && <Icon name={icon} color={isDestructive ? 'danger' : 'textSecondary'} />}
+      {icon && (
+        <View style={disabledStyle}>
+          <Icon name={icon} color={isDestructive ? 'danger' : 'textSecondary'} />
+        </View>
+      )}
       <View style={styles.text}>
-        <AppText variant="bodyStrong" color={isDestructive ? 'danger' : 'text'}>
+        <AppText variant="bodyStrong" color={isDestructive ? 'danger' : 'text'} style={disabledStyle}>
           {label}
         </AppText>
         {description !== undefined && (
@@ -51,6 +57,8 @@ const styles = StyleSheet.create({
     minHeight: 52,
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
+    opacity: 1,
   },
+  disabled: { opacity: DISABLED_OPACITY },
   text: { flex: 1 },
 });

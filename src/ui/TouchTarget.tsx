@@ -13,9 +13,9 @@ export function TouchTarget({ style, ...pressableProps }: Props): ReactElement {
       {...pressableProps}
       style={({ pressed }) => [
         styles.target,
+        pressableProps.disabled && styles.disabled,
         style,
         pressed && styles.pressed,
-        pressableProps.disabled && styles.disabled,
       ]}
     />
   );
