@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback, useState } from 'react';
 
+import { SHARE_ICON } from '../features/common/icons';
 import { BestOrderSheet } from '../features/plans/editor/BestOrderSheet';
 import { EditorBody } from '../features/plans/editor/EditorBody';
 import { LeaveGuard } from '../features/plans/editor/LeaveGuard';
@@ -51,7 +52,7 @@ export function PlanEditorScreen({ route, navigation }: RootScreenProps<'PlanEdi
       actions={
         <>
           <IconButton
-            icon="ios-share"
+            icon={SHARE_ICON}
             label={t('editor.share')}
             onPress={() => validatePlan() && setOpenSheet('share')}
           />

@@ -12,6 +12,7 @@ import { ActionButton } from '../../ui/ActionButton';
 import { ModalSheet, SheetSection } from '../../ui/ModalSheet';
 import { NoticeBanner } from '../../ui/NoticeBanner';
 import { SwitchRow } from '../../ui/SwitchRow';
+import { SHARE_ICON } from '../common/icons';
 import { MessagePreview } from './MessagePreview';
 import { PlanQrCode } from './PlanQrCode';
 import { useShareMessage } from './useShareMessage';
@@ -52,7 +53,7 @@ export function SharePlanSheet({ plan, onClose }: Props): ReactElement {
           <NoticeBanner tone="info" message={t('share.longMessage')} />
         )}
         <View style={styles.buttons}>
-          <ActionButton icon="ios-share" label={t('share.send')} onPress={sendMessage} style={styles.button} />
+          <ActionButton icon={SHARE_ICON} label={t('share.send')} onPress={sendMessage} style={styles.button} />
           <ActionButton
             variant="tonal"
             icon="link"
