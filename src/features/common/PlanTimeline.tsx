@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { useGuideIndex } from '../../hooks/useGuideIndex';
 import { useLocalization } from '../../i18n/LocalizationProvider';
-import { isBoatLeg } from '../../lib/plan/legs';
 import type { PlanContent, PlanStop } from '../../lib/plan/schema';
 import { computeTimeline } from '../../lib/plan/timeline';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
@@ -12,13 +11,12 @@ import { AppText } from '../../ui/AppText';
 import { ContentCard } from '../../ui/ContentCard';
 import { IconLabel } from '../../ui/IconLabel';
 import { DepartureRow } from './DepartureRow';
-import { describeLeg } from './describeLeg';
+import { LegRow } from './LegRow';
 import { StopSummary } from './StopSummary';
 import { TimelineRow } from './TimelineRow';
 
 /** A read-only day: stops with times and notes, and the legs between them. A listed stop opens its place. */
 export function PlanTimeline({ plan }: { plan: PlanContent }): ReactElement {
-  const localization = useLocalization();
   const { visits } = computeTimeline(plan);
   return (
     <View>
@@ -27,13 +25,7 @@ export function PlanTimeline({ plan }: { plan: PlanContent }): ReactElement {
         const origin = plan.stops[index - 1];
         return (
           <Fragment key={stop.id}>
-            {origin && (
-              <TimelineRow>
-                <View style={styles.leg}>
-                  <IconLabel {...describeLeg(stop, isBoatLeg(origin, stop), plan.mode, localization)} />
-                </View>
-              </TimelineRow>
-            )}
+            {origin && <LegRow origin={origin} destination={stop} mode={plan.mode} />}
             <TimelineRow stop={{ index, arrivalMinutes: visits[index]!.arrivalMinutes }}>
               <StopCard stop={stop} />
             </TimelineRow>
@@ -62,6 +54,5 @@ function StopCard({ stop }: { stop: PlanStop }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  leg: { paddingHorizontal: spacing.sm, paddingVertical: 10 },
   card: { gap: spacing.sm, padding: spacing.sm },
 });

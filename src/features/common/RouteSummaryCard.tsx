@@ -6,7 +6,7 @@ import { useLocalization } from '../../i18n/LocalizationProvider';
 import type { PlanContent } from '../../lib/plan/schema';
 import { resolveStopPlace } from '../../lib/plan/stopPlace';
 import { computeTimeline } from '../../lib/plan/timeline';
-import { formatTimelineMinutes } from '../../lib/time/clockTime';
+import { formatTimelineRange } from '../../lib/time/clockTime';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { ContentCard } from '../../ui/ContentCard';
@@ -31,7 +31,7 @@ export function RouteSummaryCard({ plan, children }: Props): ReactElement {
         <RouteDrawing positions={positions} />
         <View style={styles.summary}>
           <View style={styles.totals}>
-            <AppText variant="time">{`${formatTimelineMinutes(timeline.startMinutes)} – ${formatTimelineMinutes(timeline.endMinutes)}`}</AppText>
+            <AppText variant="time">{formatTimelineRange(timeline.startMinutes, timeline.endMinutes)}</AppText>
             <AppText variant="caption" color="textSecondary">
               {`${total} · ${t('timeline.stopCount', { count: plan.stops.length })}`}
             </AppText>

@@ -6,7 +6,7 @@ import { useLocalization } from '../../i18n/LocalizationProvider';
 import type { Plan } from '../../lib/plan/schema';
 import { resolveStopPlace } from '../../lib/plan/stopPlace';
 import { computeTimeline } from '../../lib/plan/timeline';
-import { formatTimelineMinutes } from '../../lib/time/clockTime';
+import { formatTimelineRange } from '../../lib/time/clockTime';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
@@ -58,10 +58,7 @@ export function PlanCard({ plan }: { plan: Plan }): ReactElement {
                 label={formatDate(plan.date, 'weekdayShort')}
               />
             )}
-            <IconLabel
-              icon="schedule"
-              label={`${formatTimelineMinutes(startMinutes)} – ${formatTimelineMinutes(endMinutes)}`}
-            />
+            <IconLabel icon="schedule" label={formatTimelineRange(startMinutes, endMinutes)} />
             <IconLabel icon={MODE_ICONS[plan.mode]} label={t('timeline.stopCount', { count: plan.stops.length })} />
           </View>
           <AppText variant="caption" color="textSecondary">

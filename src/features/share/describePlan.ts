@@ -4,7 +4,7 @@ import { isBoatLeg } from '../../lib/plan/legs';
 import type { PlanContent } from '../../lib/plan/schema';
 import { resolveStopPlace } from '../../lib/plan/stopPlace';
 import { computeTimeline } from '../../lib/plan/timeline';
-import { formatTimelineMinutes } from '../../lib/time/clockTime';
+import { formatTimelineRange } from '../../lib/time/clockTime';
 import { describeLeg } from '../common/describeLeg';
 
 /** Returns `plan` as plain text for a reader who does not have the app. */
@@ -22,7 +22,7 @@ export function describePlan(
   const stopParagraphs = plan.stops.map((stop, index) => {
     const nextStop = plan.stops[index + 1];
     const { arrivalMinutes, departureMinutes } = visits[index]!;
-    const timeRange = `${formatTimelineMinutes(arrivalMinutes)} – ${formatTimelineMinutes(departureMinutes)}`;
+    const timeRange = formatTimelineRange(arrivalMinutes, departureMinutes);
     return [
       `${index + 1}. ${localize(resolveStopPlace(stop, guideIndex).name)}, ${timeRange}`,
       includeNotes ? stop.note.trim() : undefined,

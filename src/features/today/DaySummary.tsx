@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useGuideIndex } from '../../hooks/useGuideIndex';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import { computeReturnTrip } from '../../lib/checks/returnTrip';
-import { formatTimelineMinutes } from '../../lib/time/clockTime';
+import { formatTimelineMinutes, formatTimelineRange } from '../../lib/time/clockTime';
 import type { PlanDay } from '../../lib/today/planDay';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radii, spacing } from '../../theme/tokens';
@@ -32,7 +32,7 @@ function FinishedSummary({ day: { timeline, delayedPlan, nowMinutes } }: { day: 
   const { colors } = useTheme();
   const { t } = useLocalization();
   const returnTrip = computeReturnTrip(delayedPlan, useGuideIndex());
-  const timeRange = `${formatTimelineMinutes(timeline.startMinutes)} – ${formatTimelineMinutes(timeline.endMinutes)}`;
+  const timeRange = formatTimelineRange(timeline.startMinutes, timeline.endMinutes);
   return (
     <View style={styles.finished}>
       <View style={[styles.disc, { backgroundColor: colors.verifiedContainer }]}>

@@ -1,22 +1,17 @@
 import { Fragment, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useGuideIndex } from '../../hooks/useGuideIndex';
-import { useLocalization } from '../../i18n/LocalizationProvider';
-import { isBoatLeg } from '../../lib/plan/legs';
 import { findVisitChecks } from '../../lib/today/delayWarnings';
 import type { PlanDay } from '../../lib/today/planDay';
-import { spacing } from '../../theme/tokens';
-import { IconLabel } from '../../ui/IconLabel';
 import { DepartureRow } from '../common/DepartureRow';
-import { describeLeg } from '../common/describeLeg';
+import { LegRow } from '../common/LegRow';
 import { ReturnTripRow } from '../common/ReturnTripRow';
 import { TimelineRow } from '../common/TimelineRow';
 import { DayStopCard } from './DayStopCard';
 
-/** Every stop at its delayed time. Legs show their planned minutes, since a delay does not lengthen the way. */
+/** Every stop at its delayed time. Legs show their planned minutes, since a delay does not add distance. */
 export function DayTimeline({ day }: { day: PlanDay }): ReactElement {
-  const localization = useLocalization();
   const checks = findVisitChecks(day.delayedPlan, useGuideIndex());
   const { stops, mode } = day.savedPlan;
   return (
@@ -26,13 +21,7 @@ export function DayTimeline({ day }: { day: PlanDay }): ReactElement {
         const origin = stops[index - 1];
         return (
           <Fragment key={stop.id}>
-            {origin && (
-              <TimelineRow>
-                <View style={styles.leg}>
-                  <IconLabel {...describeLeg(stop, isBoatLeg(origin, stop), mode, localization)} />
-                </View>
-              </TimelineRow>
-            )}
+            {origin && <LegRow origin={origin} destination={stop} mode={mode} />}
             <TimelineRow stop={{ index, arrivalMinutes: day.timeline.visits[index]!.arrivalMinutes }}>
               <DayStopCard day={day} stopIndex={index} checks={checks.filter((check) => check.stopId === stop.id)} />
             </TimelineRow>
@@ -43,7 +32,3 @@ export function DayTimeline({ day }: { day: PlanDay }): ReactElement {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  leg: { paddingHorizontal: spacing.sm, paddingVertical: 10 },
-});

@@ -28,3 +28,8 @@ export function formatTimelineMinutes(minutes: number): string {
   if (dayOffset === 0) return toClockTime(minutes);
   return `${toClockTime(minutes)} ${dayOffset > 0 ? '+' : '−'}${Math.abs(dayOffset)}`;
 }
+
+/** Formats two `formatTimelineMinutes` values as a range: "09:00 – 10:30". */
+export function formatTimelineRange(startMinutes: number, endMinutes: number): string {
+  return `${formatTimelineMinutes(startMinutes)} – ${formatTimelineMinutes(endMinutes)}`;
+}
