@@ -5,6 +5,8 @@ import path from 'node:path';
 import { Resvg } from '@resvg/resvg-js';
 import sharp, { type Sharp } from 'sharp';
 
+import { runCommand } from '../guide/command';
+
 const OUTPUT_DIRECTORY = 'assets/icons';
 const SOURCE_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'source');
 const CANVAS_SIZE = 1024;
@@ -46,7 +48,4 @@ async function renderIcons(): Promise<void> {
   }
 }
 
-renderIcons().catch((error: unknown) => {
-  console.error(error);
-  process.exitCode = 1;
-});
+runCommand(renderIcons);

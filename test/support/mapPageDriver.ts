@@ -9,7 +9,7 @@ import { installFakeYandexMaps } from './fakeYandexScript';
 
 export const PAGE_URL = 'https://maps.example.org/';
 export const MAP_CENTER = { lat: 37.03, lon: 27.43 };
-export const LIGHT_THEME = { scheme: 'light', hues: lightHues, surfaceColor: '#ffffff', textColor: '#102a43' } as const;
+const LIGHT_THEME = { scheme: 'light', hues: lightHues, surfaceColor: '#ffffff', textColor: '#102a43' } as const;
 export const DARK_THEME = { scheme: 'dark', hues: darkHues, surfaceColor: '#15263a', textColor: '#f0f4f8' } as const;
 
 export function answerWithScript(body: string) {

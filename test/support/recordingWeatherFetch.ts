@@ -6,7 +6,7 @@ export const AIR_VALUES = {
   wind_direction_10m: 45,
   uv_index: 6.2,
 };
-export const SEA_VALUES = { sea_surface_temperature: 25.4, wave_height: 0.66 };
+const SEA_VALUES = { sea_surface_temperature: 25.4, wave_height: 0.66 };
 
 type Respond = () => Response | Promise<Response>;
 

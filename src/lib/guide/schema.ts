@@ -41,7 +41,8 @@ export const idSchema = v.pipe(
   v.regex(/^[a-z0-9]+(-[a-z0-9]+)*$/, 'Expected lowercase letters and digits, joined by hyphens'),
   v.maxLength(40),
 );
-export const nameSchema = createLocalizedTextSchema(60);
+export const MAX_NAME_LENGTH = 60;
+export const nameSchema = createLocalizedTextSchema(MAX_NAME_LENGTH);
 export const visitMinutesSchema = v.pipe(
   v.number(),
   v.integer(),
