@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { useLocalization } from '../../i18n/LocalizationProvider';
-import { type Point, type Size, toViewportPoint } from '../../lib/geo/projection';
+import type { Point, Size } from '../../lib/geo/projection';
 import { getViewportBounds } from '../../lib/map/bounds';
 import { getCameraViewport, type ScaleRange } from '../../lib/map/camera';
 import { anchorSelectedPin, clusterPins, getClusterScale } from '../../lib/map/markers';
@@ -11,14 +11,13 @@ import type { PinMapProps } from '../../services/mapView';
 import { useTheme } from '../../theme/ThemeProvider';
 import { fontFamilies, MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
-import { CoastlineDrawing } from '../common/CoastlineDrawing';
 import { AreaLabels } from './AreaLabels';
+import { CoastlineLayer } from './CoastlineLayer';
 import { MarkerButton } from './MarkerButton';
+import { getMarkerCenter } from './MarkerShapes';
 import { useGestureCamera } from './useGestureCamera';
 import { useMapSize } from './useMapSize';
 
-/** From the centre of the selected marker down to its tip. */
-const SELECTED_MARKER_OFFSET = 28;
 const CREDIT_HEIGHT = 20;
 
 type Props = PinMapProps & {
@@ -59,20 +58,24 @@ export function CoastlineMap({
           onPress={onBackgroundPress}
           style={StyleSheet.absoluteFill}
         >
-          <CoastlineDrawing viewport={viewport} />
+          <CoastlineLayer viewport={viewport} />
         </Pressable>
-        <AreaLabels markers={markers} viewport={viewport} bottomInset={bottomInset + CREDIT_HEIGHT} />
+        <AreaLabels
+          markers={markers}
+          selectedPlaceId={selectedPlaceId}
+          viewport={viewport}
+          bottomInset={bottomInset + CREDIT_HEIGHT}
+        />
         {markers.map((marker) => {
-          const point = toViewportPoint(marker.anchor, viewport);
+          const point = getMarkerCenter(marker, selectedPlaceId, viewport);
           if (!isNearViewport(point, size)) return null;
           const isSelected = marker.anchor.id === selectedPlaceId;
-          const translateY = isSelected ? point.y - SELECTED_MARKER_OFFSET : point.y;
           return (
             <View
               key={marker.anchor.id}
               style={[
                 styles.marker,
-                { zIndex: isSelected ? 1 : 0, transform: [{ translateX: point.x }, { translateY }] },
+                { zIndex: isSelected ? 1 : 0, transform: [{ translateX: point.x }, { translateY: point.y }] },
               ]}
             >
               <MarkerButton marker={marker} isSelected={isSelected} onPress={onMarkerPress} />
@@ -94,7 +97,7 @@ export function CoastlineMap({
 
 function isNearViewport({ x, y }: Point, { width, height }: Size): boolean {
   const margin = MIN_TOUCH_SIZE / 2;
-  return x > -margin && x < width + margin && y > -margin && y < height + margin + SELECTED_MARKER_OFFSET;
+  return x > -margin && x < width + margin && y > -margin && y < height + margin;
 }
 
 const styles = StyleSheet.create({

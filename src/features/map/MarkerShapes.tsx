@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
+import { type Point, toViewportPoint, type Viewport } from '../../lib/geo/projection';
 import type { Category } from '../../lib/guide/schema';
 import { getCategoryShares, type Marker, type Pin } from '../../lib/map/markers';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -15,6 +16,15 @@ export const CLUSTER_SIZE = 36;
 const RING_RADIUS = 15.25;
 const RING_WIDTH = 3.5;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
+
+/** From the centre of the selected marker down to its tip. */
+const SELECTED_MARKER_OFFSET = 28;
+
+/** The selected marker is drawn above its place, and any other marker on it. */
+export function getMarkerCenter({ anchor }: Marker, selectedPlaceId: string | undefined, viewport: Viewport): Point {
+  const { x, y } = toViewportPoint(anchor, viewport);
+  return { x, y: anchor.id === selectedPlaceId ? y - SELECTED_MARKER_OFFSET : y };
+}
 
 export function PinShape({ category }: { category: Category }): ReactElement {
   const { colors, hues } = useTheme();

@@ -1,59 +1,80 @@
 import type { Point, Size } from '../geo/projection';
+import { clampValue } from './camera';
 
 export type LabelRequest = { text: string; point: Point };
-export type LabelLayout = Size & Point & { text: string };
 
+/** `x` and `y` are the top left corner. */
 type Rectangle = Size & Point;
+type Circle = Point & { radius: number };
 
+export type LabelLayout = Rectangle & {
+  text: string;
+  /** Keeps text that is narrower than `width` next to its anchor. */
+  textAlign: 'left' | 'center' | 'right';
+  /** Where to draw the town's dot. Undefined when a marker covers that point. */
+  dot?: Point;
+};
+
+/** The free space that a town's dot needs around its centre. */
+const DOT_RADIUS = 5;
 const LABEL_HEIGHT = 16;
+const SIDE_GAP = 2;
 /** Upper estimates for 12 pt text. A Chinese character is one em wide. */
-const CHARACTER_WIDTH = 8;
+const CHARACTER_WIDTH = 7.5;
 const WIDE_CHARACTER_WIDTH = 12.5;
 const WIDE_CHARACTER_PATTERN = /[\u2e80-\u9fff]/;
 
 /**
- * Returns the top left corner and size of each label, near its point and clear of the square markers and of
- * earlier labels. A label with no free position is omitted. All values are in points.
+ * Lays out each label so that it touches its anchor: the round marker that covers its point, or else a dot on the
+ * point. Earlier requests have priority. A label is omitted when its anchor has no free side or already has a label.
+ * All values are in points.
  */
 export function layoutLabels(
   requests: readonly LabelRequest[],
   markerCenters: readonly Point[],
   markerSize: number,
 ): LabelLayout[] {
-  const markers = markerCenters.map((center) => createRectangle(center, { width: markerSize, height: markerSize }));
+  const circles: Circle[] = markerCenters.map((center) => ({ ...center, radius: markerSize / 2 }));
+  const labelledAnchors = new Set<Circle>();
   const labels: LabelLayout[] = [];
+
   for (const { text, point } of requests) {
-    const size = { width: estimateTextWidth(text), height: LABEL_HEIGHT };
-    const rectangle = getCandidateOffsets(size, markerSize)
-      .map((offset) => createRectangle({ x: point.x + offset.x, y: point.y + offset.y }, size))
-      .find((candidate) => ![...markers, ...labels].some((obstacle) => hasOverlap(candidate, obstacle)));
-    if (rectangle) labels.push({ ...rectangle, text });
+    const coveringCircle = circles.find(({ x, y, radius }) => Math.hypot(x - point.x, y - point.y) < radius);
+    const anchor = coveringCircle ?? { ...point, radius: DOT_RADIUS };
+    if (labelledAnchors.has(anchor)) continue;
+    if (!coveringCircle && labels.some((label) => overlapsCircle(label, anchor))) continue;
+
+    const label = getCandidateLayouts(text, anchor).find(
+      (candidate) =>
+        !circles.some((circle) => circle !== anchor && overlapsCircle(candidate, circle)) &&
+        !labels.some((otherLabel) => overlapsRectangle(candidate, otherLabel)),
+    );
+    if (!label) continue;
+    labels.push(coveringCircle ? label : { ...label, dot: point });
+    labelledAnchors.add(anchor);
+    if (!coveringCircle) circles.push(anchor);
   }
   return labels;
 }
 
-/** The point itself, then below, above, right and left of it, at two distances. */
-function getCandidateOffsets({ width, height }: Size, markerSize: number): Point[] {
+/** Below, above, right and left of `anchor`, in order of preference. */
+function getCandidateLayouts(text: string, { x, y, radius }: Circle): LabelLayout[] {
+  const width = text.length * (WIDE_CHARACTER_PATTERN.test(text) ? WIDE_CHARACTER_WIDTH : CHARACTER_WIDTH);
+  const label = { text, width, height: LABEL_HEIGHT };
   return [
-    { x: 0, y: 0 },
-    ...[markerSize * 0.25, markerSize * 0.65].flatMap((gap) => [
-      { x: 0, y: gap + height / 2 },
-      { x: 0, y: -gap - height / 2 },
-      { x: gap + width / 2, y: 0 },
-      { x: -gap - width / 2, y: 0 },
-    ]),
+    { ...label, x: x - width / 2, y: y + radius, textAlign: 'center' },
+    { ...label, x: x - width / 2, y: y - radius - LABEL_HEIGHT, textAlign: 'center' },
+    { ...label, x: x + radius + SIDE_GAP, y: y - LABEL_HEIGHT / 2, textAlign: 'left' },
+    { ...label, x: x - radius - SIDE_GAP - width, y: y - LABEL_HEIGHT / 2, textAlign: 'right' },
   ];
 }
 
-function estimateTextWidth(text: string): number {
-  return text.length * (WIDE_CHARACTER_PATTERN.test(text) ? WIDE_CHARACTER_WIDTH : CHARACTER_WIDTH);
+function overlapsCircle({ x, y, width, height }: Rectangle, circle: Circle): boolean {
+  const nearestPoint = { x: clampValue(circle.x, x, x + width), y: clampValue(circle.y, y, y + height) };
+  return Math.hypot(nearestPoint.x - circle.x, nearestPoint.y - circle.y) < circle.radius;
 }
 
-function createRectangle(center: Point, size: Size): Rectangle {
-  return { ...size, x: center.x - size.width / 2, y: center.y - size.height / 2 };
-}
-
-function hasOverlap(first: Rectangle, second: Rectangle): boolean {
+function overlapsRectangle(first: Rectangle, second: Rectangle): boolean {
   return (
     first.x < second.x + second.width &&
     second.x < first.x + first.width &&
