@@ -16,8 +16,12 @@ import { ATTRIBUTION_HEIGHT, CHIP_ROW_HEIGHT, PANEL_OVERLAP } from './mapLayout'
 import type { DistanceOrigin } from './useDistanceOrigin';
 import type { MapCamera } from './useMapCamera';
 import type { MapSelection } from './useMapSelection';
+import { useMapSize } from './useMapSize';
 import { UserPositionDot } from './UserPositionDot';
 import type { StreetMapStatus } from './useStreetMapStatus';
+
+/** On a lower map the zoom buttons would cover pins. They return when the list or the card closes. */
+const MIN_HEIGHT_FOR_ZOOM_BUTTONS = 420;
 
 type Props = { status: StreetMapStatus; mapCamera: MapCamera; selection: MapSelection; origin: DistanceOrigin };
 
@@ -28,6 +32,7 @@ export function MapCanvas({ status, mapCamera, selection, origin }: Props): Reac
   const { language, localize } = useLocalization();
   const insets = useSafeAreaInsets();
   const openUrl = useOpenUrl();
+  const [size, handleLayout] = useMapSize();
   const { boundsStore } = mapCamera;
   const { places, selectedPlaces } = selection;
 
@@ -51,7 +56,7 @@ export function MapCanvas({ status, mapCamera, selection, origin }: Props): Reac
   const isReady = status.phase === 'ready';
   const bottomInset = isReady ? ATTRIBUTION_HEIGHT : PANEL_OVERLAP;
   return (
-    <View style={[styles.fill, !isReady && styles.underPanel]}>
+    <View testID="map-canvas" onLayout={handleLayout} style={[styles.fill, !isReady && styles.underPanel]}>
       <View style={styles.fill}>
         {(isReady || status.phase === 'loading') && (
           <View aria-hidden={!isReady} style={styles.fill}>
@@ -77,7 +82,12 @@ export function MapCanvas({ status, mapCamera, selection, origin }: Props): Reac
         />
       )}
       <CategoryChips selectedCategory={selection.category} onSelect={selection.selectCategory} />
-      <MapControls origin={origin} bottomInset={bottomInset} onZoom={mapCamera.zoomBy} />
+      <MapControls
+        origin={origin}
+        bottomInset={bottomInset}
+        hasZoomButtons={size.height >= MIN_HEIGHT_FOR_ZOOM_BUTTONS}
+        onZoom={mapCamera.zoomBy}
+      />
     </View>
   );
 }

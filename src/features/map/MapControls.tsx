@@ -10,20 +10,22 @@ import type { DistanceOrigin } from './useDistanceOrigin';
 
 const ZOOM_FACTOR = 2;
 
-type Props = { origin: DistanceOrigin; bottomInset: number; onZoom: (factor: number) => void };
+type Props = { origin: DistanceOrigin; bottomInset: number; hasZoomButtons: boolean; onZoom: (factor: number) => void };
 
 /** The zoom and location buttons, in the bottom right corner of the map. */
-export function MapControls({ origin, bottomInset, onZoom }: Props): ReactElement {
+export function MapControls({ origin, bottomInset, hasZoomButtons, onZoom }: Props): ReactElement {
   const { colors } = useTheme();
   const { t } = useLocalization();
   const insets = useSafeAreaInsets();
   const groupStyle = [styles.group, { backgroundColor: colors.surface, borderColor: colors.border }];
   return (
     <View style={[styles.row, { bottom: bottomInset + spacing.sm, right: insets.right + spacing.md }]}>
-      <View style={groupStyle}>
-        <IconButton icon="remove" label={t('map.zoomOut')} onPress={() => onZoom(1 / ZOOM_FACTOR)} />
-        <IconButton icon="add" label={t('map.zoomIn')} onPress={() => onZoom(ZOOM_FACTOR)} />
-      </View>
+      {hasZoomButtons && (
+        <View style={groupStyle}>
+          <IconButton icon="remove" label={t('map.zoomOut')} onPress={() => onZoom(1 / ZOOM_FACTOR)} />
+          <IconButton icon="add" label={t('map.zoomIn')} onPress={() => onZoom(ZOOM_FACTOR)} />
+        </View>
+      )}
       <View style={groupStyle}>
         {origin.isLocating ? (
           <ActivityIndicator color={colors.primary} aria-label={t('common.loading')} style={styles.indicator} />

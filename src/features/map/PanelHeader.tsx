@@ -8,6 +8,7 @@ import { ActionButton } from '../../ui/ActionButton';
 import { AppText } from '../../ui/AppText';
 import { Icon, type IconName } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
+import { useRowDensity } from '../common/useRowDensity';
 import type { StreetMapStatus } from './useStreetMapStatus';
 
 type Props = PropsWithChildren<{ title: string; icon?: IconName }>;
@@ -36,25 +37,31 @@ type StatusHeaderProps = {
 export function StatusHeader({ status, placeCount, isListOpen, onToggleList }: StatusHeaderProps): ReactElement {
   const { colors } = useTheme();
   const { t } = useLocalization();
+  const isCompact = useRowDensity() === 'minimal';
   const toggleLabel = t(isListOpen ? 'map.hideList' : 'map.showList');
   const toggleIcon = isListOpen ? 'expand-more' : 'format-list-bulleted';
+  const toggleIconButton = <IconButton icon={toggleIcon} color="primary" label={toggleLabel} onPress={onToggleList} />;
 
   if (status.phase === 'ready') {
     return (
       <PanelHeader title={t('common.placeCount', { count: placeCount })}>
-        <ActionButton
-          variant="text"
-          icon={toggleIcon}
-          label={t('map.list')}
-          accessibilityLabel={toggleLabel}
-          onPress={onToggleList}
-        />
+        {isCompact ? (
+          toggleIconButton
+        ) : (
+          <ActionButton
+            variant="text"
+            icon={toggleIcon}
+            label={t('map.list')}
+            accessibilityLabel={toggleLabel}
+            onPress={onToggleList}
+          />
+        )}
       </PanelHeader>
     );
   }
   return (
     <PanelHeader
-      icon={status.isUnavailable ? 'cloud-off' : undefined}
+      icon={status.isUnavailable && !isCompact ? 'cloud-off' : undefined}
       title={t(status.isUnavailable ? 'map.needsInternet' : 'map.loading')}
     >
       {status.phase === 'loading' ? (
@@ -62,7 +69,7 @@ export function StatusHeader({ status, placeCount, isListOpen, onToggleList }: S
       ) : (
         <IconButton icon="refresh" color="primary" label={t('common.retry')} onPress={status.retry} />
       )}
-      <IconButton icon={toggleIcon} label={toggleLabel} onPress={onToggleList} />
+      {toggleIconButton}
     </PanelHeader>
   );
 }

@@ -11,6 +11,7 @@ import { IconButton } from '../../ui/IconButton';
 import { DirectionsButton } from '../common/DirectionsButton';
 import { GuidePicture } from '../common/GuidePicture';
 import { useAreaName } from '../common/useAreaName';
+import { useRowDensity } from '../common/useRowDensity';
 import { CategoryLabel } from './CategoryLabel';
 
 type Props = { place: Place; distance: string | undefined; onOpen: () => void; onClose: () => void };
@@ -18,12 +19,13 @@ type Props = { place: Place; distance: string | undefined; onOpen: () => void; o
 /** The selected place. */
 export function PlaceCard({ place, distance, onOpen, onClose }: Props): ReactElement {
   const { t, localize } = useLocalization();
+  const hasThumbnail = useRowDensity() !== 'minimal';
   const subtitle = [useAreaName(place.areaId), distance].filter(Boolean).join(' · ');
   return (
     <ContentCard aria-live="polite" style={styles.card}>
       <View style={styles.summary}>
         <View style={styles.content}>
-          <GuidePicture photos={place.photos} size="thumbnail" style={styles.picture} />
+          {hasThumbnail && <GuidePicture photos={place.photos} size="thumbnail" style={styles.picture} />}
           <View style={styles.text}>
             <CategoryLabel category={place.category} />
             <AppText variant="headline" role="heading" maxFontSizeMultiplier={1.5}>

@@ -179,6 +179,12 @@ describe('zooming', () => {
     expect(getMarkerLabels()).toEqual([expect.stringMatching(/ \+4$/), 'Orak Island']);
   });
 
+  test('a low map has no zoom buttons', async () => {
+    await launchMap();
+    fireEvent(screen.getByTestId('map-canvas'), 'layout', { nativeEvent: { layout: { width: 320, height: 300 } } });
+    expect(screen.queryByRole('button', { name: 'Zoom in' })).toBeNull();
+  });
+
   test('the zoom out button brings a distant place into view', async () => {
     await launchMap({ conditions: { isOffline: true } });
     expect(getMarkerLabels()).not.toContain('Orak Island');
