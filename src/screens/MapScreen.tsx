@@ -15,7 +15,7 @@ import type { TabParams } from '../navigation/routes';
 export function MapScreen({ route }: BottomTabScreenProps<TabParams, 'Map'>): ReactElement {
   const status = useStreetMapStatus();
   const scales = status.isUnavailable ? COASTLINE_SCALES : STREET_MAP_SCALES;
-  const mapCamera = useMapCamera(scales);
+  const mapCamera = useMapCamera(scales, status.phase === 'ready');
   const selection = useMapSelection(route.params, mapCamera, scales);
   const origin = useDistanceOrigin();
   return (

@@ -34,7 +34,7 @@ export type MapCamera = {
 };
 
 /** Holds the camera that the map should move to. The user's position must never be passed to it. */
-export function useMapCamera(scales: ScaleRange): MapCamera {
+export function useMapCamera(scales: ScaleRange, isStreetMapReady: boolean): MapCamera {
   const { guide } = useGuideIndex();
   const { width, height } = useWindowDimensions();
   const { top: topInset } = useSafeAreaInsets();
@@ -63,6 +63,13 @@ export function useMapCamera(scales: ScaleRange): MapCamera {
     const { center, metersPerPoint: fittingScale } = fitCamera(positions, clearSize, FIT_PADDING, scales.min);
     const maxScale = Math.max(scales.min, getCurrentCamera().metersPerPoint / MIN_CLUSTER_ZOOM_FACTOR);
     moveCamera({ center, metersPerPoint: Math.min(fittingScale, maxScale) });
+  }
+
+  // The coastline, and a later load of the street map, continue from the view that the user had reached.
+  const [wasStreetMapReady, setWasStreetMapReady] = useState(isStreetMapReady);
+  if (isStreetMapReady !== wasStreetMapReady) {
+    setWasStreetMapReady(isStreetMapReady);
+    if (!isStreetMapReady) setRequestedCamera(getCurrentCamera());
   }
 
   return {
