@@ -29,6 +29,16 @@ test('the first load of the page is allowed', () => {
   expect(requestNavigation('https://maps.example.org/')).toBe(true);
 });
 
+test('the first load is allowed when iOS has normalized the referer', () => {
+  renderYandexMapView({}, { apiKey: 'test-key', refererUrl: 'https://Maps.Example.org' });
+  expect(requestNavigation('https://maps.example.org/')).toBe(true);
+});
+
+test('the first load is allowed without a referer', () => {
+  renderYandexMapView({}, { apiKey: 'test-key' });
+  expect(requestNavigation('about:blank')).toBe(true);
+});
+
 test('the ready page cannot navigate, even to its own origin', () => {
   renderReadyMap();
   expect(requestNavigation('https://maps.example.org/')).toBe(false);

@@ -84,7 +84,7 @@ function YandexMapView({
   /** Only iOS asks about the page's own first load and about frames inside it. */
   function shouldStartLoad({ url, isTopFrame }: ShouldStartLoadRequest): boolean {
     if (isTopFrame === false) return /^(https|about):/.test(url);
-    if (!isReady && [baseUrl, `${baseUrl}/`].includes(url)) return true;
+    if (!isReady && normalizeUrl(url) === normalizeUrl(baseUrl)) return true;
     openIfTapped(url);
     return false;
   }
@@ -116,6 +116,11 @@ function YandexMapView({
       />
     </View>
   );
+}
+
+/** WebKit lowercases the host and adds a slash to an empty path. */
+function normalizeUrl(url: string): string {
+  return url.toLowerCase().replace(/\/$/, '');
 }
 
 const styles = StyleSheet.create({
