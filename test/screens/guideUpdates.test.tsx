@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createConditionsStore } from '../../dev/fakes/conditions';
 import { createFakeGuideClient } from '../../dev/fakes/fakeGuideClient';
@@ -34,6 +35,12 @@ describe('Check for updates', () => {
     await checkForUpdates({ fixedTime: '2027-07-01T21:30:00Z' });
     expect(screen.getByText('The guide is up to date')).toBeOnTheScreen();
     expect(screen.getByText('Last check 2 Jul 2027, 00:30')).toBeOnTheScreen();
+  });
+
+  test('announces its own result, and no earlier one, to a screen reader', async () => {
+    jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+    await checkForUpdates({ hostResponse: 'refused' });
+    expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls).toEqual([[FAILURE_MESSAGE]]);
   });
 
   test('shows the progress of a download', async () => {

@@ -1,10 +1,11 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import { UnsupportedSchemaError } from '../../lib/guide/fetchManifest';
+import type { UpdateStatus } from '../../store/guideStore';
 import { spacing } from '../../theme/tokens';
 import { ActionButton } from '../../ui/ActionButton';
 import { AppText } from '../../ui/AppText';
@@ -19,12 +20,13 @@ export function UpdateControls(): ReactElement {
   const isOffline = useIsOffline();
   const { updateStatus, checkForUpdates, acceptDownload, declineDownload } = useAppStore('guide', (state) => state);
   const result = describeUpdateResult(updateStatus, localization);
-  const message = result && t(result.messageKey, result.values);
   const isChecking = updateStatus.kind === 'checking';
 
-  useEffect(() => {
-    if (message !== undefined) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  /** Covers the user's own actions. An automatic check has a toast, which announces itself. */
+  function announceResult(status: UpdateStatus): void {
+    const newResult = describeUpdateResult(status, localization);
+    if (newResult) AccessibilityInfo.announceForAccessibility(t(newResult.messageKey, newResult.values));
+  }
 
   if (updateStatus.kind === 'downloading') return <DownloadProgress percent={updateStatus.percent} />;
 
@@ -35,10 +37,10 @@ export function UpdateControls(): ReactElement {
       label={t(isChecking ? 'guideUpdate.checking' : 'guideUpdate.check')}
       isBusy={isChecking}
       isDisabled={isOffline}
-      onPress={() => void checkForUpdates()}
+      onPress={() => void checkForUpdates().then(announceResult)}
     />
   );
-  const resultBanner = message !== undefined && <NoticeBanner tone={result?.tone} message={message} />;
+  const resultBanner = result && <NoticeBanner tone={result.tone} message={t(result.messageKey, result.values)} />;
 
   if (isOffline) {
     return (
@@ -63,7 +65,7 @@ export function UpdateControls(): ReactElement {
           <ActionButton
             icon="download"
             label={t('guideUpdate.download')}
-            onPress={() => void acceptDownload()}
+            onPress={() => void acceptDownload().then(announceResult)}
             style={styles.choice}
           />
         </View>
