@@ -12,6 +12,7 @@ const CONDITION_VALUES: { [Name in keyof Conditions]?: readonly Conditions[Name]
   hasGuideUpdate: [false, true],
   locationResponse: LOCATION_RESPONSES,
   isStorageFull: [false, true],
+  isMapCrashing: [false, true],
   fixedTime: [undefined, '2027-07-10T10:15+03:00', '2027-07-10T23:59+03:00', '2027-07-11T00:00+03:00'],
 };
 

@@ -18,6 +18,7 @@ export function createFakeMapView(conditions: ConditionsStore): Services['MapVie
       if (outcome === 'failed') onFailure();
     }, [outcome, onReady, onFailure]);
 
+    if (conditions.getState().isMapCrashing) throw new Error('Simulated render error');
     return (
       <View testID="street-map" style={styles.fill}>
         <CoastlineMap {...pinMapProps} scales={STREET_MAP_SCALES} />

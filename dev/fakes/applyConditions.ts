@@ -18,6 +18,10 @@ export function applyConditions(
   return {
     storage: {
       ...storage,
+      async getAllKeys() {
+        if (conditions.getState().isStorageLocked) throw new Error('Cannot list keys: the simulated storage is locked');
+        return storage.getAllKeys();
+      },
       async setItem(key, value) {
         if (conditions.getState().isStorageFull)
           throw new Error(`Cannot write "${key}": the simulated storage is full`);

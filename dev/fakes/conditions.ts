@@ -13,6 +13,10 @@ export type Conditions = {
   hasGuideUpdate: boolean;
   locationResponse: (typeof LOCATION_RESPONSES)[number];
   isStorageFull: boolean;
+  /** Whether listing the storage's keys fails, so that no plan loads. */
+  isStorageLocked: boolean;
+  /** Whether the map throws while rendering. */
+  isMapCrashing: boolean;
   /** An ISO timestamp that replaces the real time. */
   fixedTime?: string;
   isMenuHidden: boolean;
@@ -28,6 +32,8 @@ export function createConditionsStore(overrides: Partial<Conditions> = {}): Cond
     hasGuideUpdate: false,
     locationResponse: 'granted',
     isStorageFull: false,
+    isStorageLocked: false,
+    isMapCrashing: false,
     isMenuHidden: false,
     ...overrides,
   }));

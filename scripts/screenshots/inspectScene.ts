@@ -19,6 +19,7 @@ export async function inspectScene(
   const problems: string[] = [];
   page.on('pageerror', (error) => problems.push(`Uncaught error: ${error.message}`));
   page.on('console', (message) => {
+    if (scene.expectedError !== undefined && message.text().includes(scene.expectedError)) return;
     if (message.type() === 'error') problems.push(`Console error: ${message.text().slice(0, 300)}`);
   });
   if (!scene.hasLongTimeouts) await page.addInitScript(suspendLongTimeouts);

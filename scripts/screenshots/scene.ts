@@ -10,4 +10,6 @@ export type Scene = AppState & {
   scrollOffset?: number;
   /** Lets timeouts of five seconds or more fire. Otherwise they are suspended, so toasts and spinners stay. */
   hasLongTimeouts?: boolean;
+  /** Text of a console error that the scene causes on purpose. */
+  expectedError?: string;
 };

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { MAX_STOP_COUNT } from '../../../src/lib/guide/schema';
 import { encodeRecord } from '../../../src/lib/storage/recordFormat';
 import { enterText, selectTab, setConditions, tapControl } from '../appDriver';
 import { createItineraryPlan, createPlaceListPlan } from '../samplePlans';
@@ -16,6 +17,7 @@ const savedPlans = [
   createItineraryPlan('ancient-halicarnassus'),
   createPlaceListPlan(['bitez-beach'], { updatedAt: '2027-06-01T09:00:00Z' }),
 ];
+const fullPlan = createPlaceListPlan(Array(MAX_STOP_COUNT).fill('bitez-beach'), { title: 'Every beach' });
 
 const openItineraries = (page: Page): Promise<void> => tapControl(page, /^Plan your day/);
 const openPlans = (page: Page): Promise<void> => selectTab(page, 'Plans');
@@ -60,6 +62,22 @@ export const planScenes: Scene[] = [
     storedItems: { [`draft:${sunsetPlan.id}`]: encodeRecord(sunsetPlan), 'plan:damaged': '{' },
     prepare: openPlans,
   },
+  { name: 'plans-load-failed', conditions: { isStorageLocked: true }, prepare: openPlans },
+  {
+    name: 'plans-add-to-plan',
+    plans: [fullPlan, ...savedPlans],
+    async prepare(page) {
+      await openItinerary(page, /^Ancient Halicarnassus/);
+      await tapControl(page, /^Myndos Gate/);
+      await tapControl(page, 'Add to plan');
+    },
+  },
+  {
+    name: 'app-crash',
+    conditions: { isMapCrashing: true },
+    expectedError: 'Simulated render error',
+    prepare: (page) => selectTab(page, 'Map'),
+  },
   createEditorScene({ name: 'plans-deleted' }, 'More', 'Delete plan'),
   createEditorScene({ name: 'editor-top' }),
   createEditorScene({ name: 'editor-stops', scrollOffset: 560 }),
@@ -68,7 +86,7 @@ export const planScenes: Scene[] = [
   createEditorScene({ name: 'editor-leg' }, /^Travel to/),
   createEditorScene({ name: 'editor-stop-menu' }, /^Options for stop 1/),
   createEditorScene({ name: 'editor-menu' }, 'More'),
-  createEditorScene({ name: 'editor-leave' }, /^5 minutes more at stop 1/, 'Back'),
+  createEditorScene({ name: 'editor-leave' }, /^Options for stop 1/, 'Remove stop', 'Back'),
   createEditorScene(
     { name: 'editor-add-stop', storedItems: { favourites: encodeRecord(['orak-island']) } },
     'Add stop',
