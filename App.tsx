@@ -5,6 +5,7 @@ import { AppProviders } from './src/shell/AppProviders';
 import { RenderErrorBoundary } from './src/shell/RenderErrorBoundary';
 import { RootNavigator } from './src/shell/RootNavigator';
 import { StartupGate } from './src/shell/StartupGate';
+import { SystemChrome } from './src/shell/SystemChrome';
 
 type Props = { services: Services };
 
@@ -12,9 +13,8 @@ export function App({ services }: Props): ReactElement {
   return (
     <AppProviders services={services}>
       <StartupGate>
-        <RenderErrorBoundary>
-          <RootNavigator />
-        </RenderErrorBoundary>
+        <SystemChrome />
+        <RenderErrorBoundary>{(isRetry) => <RootNavigator shouldOpenInitialUrl={!isRetry} />}</RenderErrorBoundary>
       </StartupGate>
     </AppProviders>
   );

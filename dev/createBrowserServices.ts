@@ -45,6 +45,8 @@ export function createBrowserServices(conditions: ConditionsStore): Services {
     urlOpener: deviceUrlOpener,
     shareSheet: browserShareSheet,
     dateTimeInput: browserDateTimeInput,
+    // A browser has no system bars or dialogs to style.
+    systemTheme: { setAppearance: () => {}, setNavigationBarScheme: () => {} },
     location: createFakeLocationSource(conditions),
     guideFileStore: createMemoryGuideFileStore(conditions),
   };

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { BundledGuide } from '../lib/guide/bundledGuide';
 import type { GuideClient, GuideFileStore } from '../lib/guide/updateServices';
+import type { Appearance } from '../lib/settings/schema';
 import type { KeyValueStorage } from '../lib/storage/keyValueStorage';
 import type { WeatherSource } from '../lib/weather/weatherSource';
 import type { DateTimeInput } from './dateTimeInput';
@@ -37,6 +38,13 @@ export type ShareSheet = {
   shareFile: (file: SharedFile) => Promise<void>;
 };
 
+export type SystemTheme = {
+  /** Sets the colour scheme of the system's pickers, dialogs and share sheet within the app. */
+  setAppearance: (appearance: Appearance) => void;
+  /** Matches Android's navigation bar to a light or dark screen. */
+  setNavigationBarScheme: (scheme: 'light' | 'dark') => void;
+};
+
 /** Everything outside the app, or absent from a browser. The entry point hands it to `App`. */
 export type Services = {
   bundledGuide: BundledGuide;
@@ -50,6 +58,7 @@ export type Services = {
   urlOpener: UrlOpener;
   shareSheet: ShareSheet;
   dateTimeInput: DateTimeInput;
+  systemTheme: SystemTheme;
   location: LocationSource;
   MapView: ComponentType<MapViewProps>;
   weather: WeatherSource;

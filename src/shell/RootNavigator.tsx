@@ -1,6 +1,5 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 
 import type { RootStackParams } from '../navigation/routes';
@@ -16,18 +15,17 @@ import { SharedPlanScreen } from '../screens/SharedPlanScreen';
 import { SourcesScreen } from '../screens/SourcesScreen';
 import { TodayScreen } from '../screens/TodayScreen';
 import { useTheme } from '../theme/ThemeProvider';
-import { SheetHost } from '../ui/SheetHost';
+import { OverlayHost } from './OverlayHost';
 import { TabNavigator } from './TabNavigator';
-import { ToastHost } from './ToastHost';
 import { useAutomaticGuideUpdate } from './useAutomaticGuideUpdate';
 import { useIncomingPlanLinks } from './useIncomingPlanLinks';
 
 const RootStack = createNativeStackNavigator<RootStackParams>();
 
-export function RootNavigator(): ReactElement {
+export function RootNavigator({ shouldOpenInitialUrl }: { shouldOpenInitialUrl: boolean }): ReactElement {
   const { scheme, colors } = useTheme();
   const navigationRef = useNavigationContainerRef<RootStackParams>();
-  useIncomingPlanLinks(navigationRef);
+  useIncomingPlanLinks(navigationRef, shouldOpenInitialUrl);
   useAutomaticGuideUpdate();
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
   return (
@@ -35,25 +33,22 @@ export function RootNavigator(): ReactElement {
       ref={navigationRef}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
     >
-      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <ToastHost>
-        <SheetHost>
-          <RootStack.Navigator screenOptions={{ headerShown: false }}>
-            <RootStack.Screen name="Tabs" component={TabNavigator} />
-            <RootStack.Screen name="PlaceDetail" component={PlaceDetailScreen} />
-            <RootStack.Screen name="DriverCard" component={DriverCardScreen} />
-            <RootStack.Screen name="PracticalGuide" component={PracticalGuideScreen} />
-            <RootStack.Screen name="ItineraryDetail" component={ItineraryDetailScreen} />
-            <RootStack.Screen name="PlanEditor" component={PlanEditorScreen} />
-            <RootStack.Screen name="AddStop" component={AddStopScreen} />
-            <RootStack.Screen name="Today" component={TodayScreen} />
-            <RootStack.Screen name="ImportPlan" component={ImportPlanScreen} />
-            <RootStack.Screen name="SharedPlan" component={SharedPlanScreen} />
-            <RootStack.Screen name="Sources" component={SourcesScreen} />
-            <RootStack.Screen name="Privacy" component={PrivacyScreen} />
-          </RootStack.Navigator>
-        </SheetHost>
-      </ToastHost>
+      <OverlayHost>
+        <RootStack.Navigator screenOptions={{ headerShown: false }}>
+          <RootStack.Screen name="Tabs" component={TabNavigator} />
+          <RootStack.Screen name="PlaceDetail" component={PlaceDetailScreen} />
+          <RootStack.Screen name="DriverCard" component={DriverCardScreen} />
+          <RootStack.Screen name="PracticalGuide" component={PracticalGuideScreen} />
+          <RootStack.Screen name="ItineraryDetail" component={ItineraryDetailScreen} />
+          <RootStack.Screen name="PlanEditor" component={PlanEditorScreen} />
+          <RootStack.Screen name="AddStop" component={AddStopScreen} />
+          <RootStack.Screen name="Today" component={TodayScreen} />
+          <RootStack.Screen name="ImportPlan" component={ImportPlanScreen} />
+          <RootStack.Screen name="SharedPlan" component={SharedPlanScreen} />
+          <RootStack.Screen name="Sources" component={SourcesScreen} />
+          <RootStack.Screen name="Privacy" component={PrivacyScreen} />
+        </RootStack.Navigator>
+      </OverlayHost>
     </NavigationContainer>
   );
 }

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import type { MessageKey } from '../i18n/catalogues';
 import { useLocalization } from '../i18n/LocalizationProvider';
@@ -20,6 +20,9 @@ const TABS: Record<keyof TabParams, { labelKey: MessageKey; icon: IconName }> = 
   Settings: { labelKey: 'tabs.settings', icon: 'settings' },
 };
 
+/** iOS has no trait for `tab` or `tablist`; VoiceOver announces the children of a `tabbar` as tabs. */
+const TAB_LIST_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { colors } = useTheme();
   const { t } = useLocalization();
@@ -31,7 +34,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         { backgroundColor: colors.surface, borderColor: colors.border, paddingBottom: insets.bottom },
       ]}
     >
-      <View role="tablist" onLayout={reportLayout} style={styles.tabs}>
+      <View accessibilityRole={TAB_LIST_ROLE} collapsable={false} onLayout={reportLayout} style={styles.tabs}>
         {state.routes.map((route, index) => {
           const { labelKey, icon } = TABS[route.name as keyof TabParams];
           const isSelected = index === state.index;

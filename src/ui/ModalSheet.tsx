@@ -5,8 +5,8 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
-import { type PropsWithChildren, type ReactElement, useContext, useEffect, useEffectEvent } from 'react';
-import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type PropsWithChildren, type ReactElement, useContext, useEffect, useEffectEvent, useId } from 'react';
+import { AccessibilityInfo, BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,7 +15,7 @@ import { useTheme } from '../theme/ThemeProvider';
 import { MAX_CONTENT_WIDTH, radii, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { OpenSheetCountContext } from './SheetHost';
+import { OpenSheetCountContext } from './openSheetCount';
 
 type Props = PropsWithChildren<{
   title: string;
@@ -27,14 +27,16 @@ type Props = PropsWithChildren<{
 }>;
 
 /**
- * A bottom sheet that is open while it is mounted and its screen is focused. The children are drawn by `SheetHost`,
+ * A bottom sheet that is open while it is mounted and its screen is focused. The children are drawn by `OverlayHost`,
  * outside the screen's navigation context, and have no side padding: wrap anything but rows in `SheetSection`.
  */
 export function ModalSheet(props: Props): ReactElement | null {
+  // The portal host lists sheets without keys, so a sheet would inherit the position of one that closes as it opens.
+  const sheetKey = useId();
   if (!useIsFocused()) return null;
   return (
     <Portal>
-      <HostedSheet {...props} />
+      <HostedSheet key={sheetKey} {...props} />
     </Portal>
   );
 }
@@ -64,6 +66,10 @@ function HostedSheet({ title, message, isDraggable = true, onClose, children }: 
     };
   }, [setOpenSheetCount]);
 
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
   return (
     <Animated.View
       role="dialog"
@@ -77,6 +83,8 @@ function HostedSheet({ title, message, isDraggable = true, onClose, children }: 
         accessibilityRole={null}
         accessibilityLabel={null}
         enablePanDownToClose
+        // The surface ends at the screen's edge, so dragging it further up would show a gap beneath.
+        enableOverDrag={false}
         enableContentPanningGesture={isDraggable}
         onClose={onClose}
         topInset={insets.top + spacing.xl}
@@ -118,7 +126,7 @@ const styles = StyleSheet.create({
   surface: { borderTopLeftRadius: radii.lg, borderTopRightRadius: radii.lg },
   handle: { width: 40, height: 4, alignSelf: 'center', marginTop: spacing.sm, borderRadius: radii.pill },
   header: { flexDirection: 'row', alignItems: 'center', padding: spacing.xs, paddingLeft: spacing.lg },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   message: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   section: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });

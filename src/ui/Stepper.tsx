@@ -43,21 +43,34 @@ export function Stepper({
       <StepButton
         icon="remove"
         label={decrementLabel}
+        valueLabel={valueLabel}
         isDisabled={value <= minimum}
         onStep={() => changeValue(-step)}
       />
-      <AppText variant="time" aria-live="polite" style={styles.value}>
+      <AppText variant="time" style={styles.value}>
         {valueLabel}
       </AppText>
-      <StepButton icon="add" label={incrementLabel} isDisabled={value >= maximum} onStep={() => changeValue(step)} />
+      <StepButton
+        icon="add"
+        label={incrementLabel}
+        valueLabel={valueLabel}
+        isDisabled={value >= maximum}
+        onStep={() => changeValue(step)}
+      />
     </View>
   );
 }
 
-type StepButtonProps = { icon: 'add' | 'remove'; label: string; isDisabled: boolean; onStep: () => void };
+type StepButtonProps = {
+  icon: 'add' | 'remove';
+  label: string;
+  valueLabel: string;
+  isDisabled: boolean;
+  onStep: () => void;
+};
 
 /** Steps once on a press and repeatedly during a long press. */
-function StepButton({ icon, label, isDisabled, onStep }: StepButtonProps): ReactElement {
+function StepButton({ icon, label, valueLabel, isDisabled, onStep }: StepButtonProps): ReactElement {
   const [isHeld, setIsHeld] = useState(false);
   const repeatStep = useEffectEvent(() => (isDisabled ? setIsHeld(false) : onStep()));
 
@@ -70,6 +83,8 @@ function StepButton({ icon, label, isDisabled, onStep }: StepButtonProps): React
   return (
     <TouchTarget
       aria-label={label}
+      // Screen readers speak the focused control's value when it changes.
+      accessibilityValue={{ text: valueLabel }}
       disabled={isDisabled}
       onPress={onStep}
       onLongPress={() => setIsHeld(true)}

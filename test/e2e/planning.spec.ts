@@ -53,3 +53,15 @@ test('check 9: a plan swiped away by touch returns with Undo', async ({ page }) 
   await tapControl(page, 'Undo');
   await expect(findControl(page, /^Our day out/)).toBeVisible();
 });
+
+test("a toast does not cover a sheet's buttons", async ({ page }) => {
+  await openApp(page, { plans: [plan] });
+  await openPlan(page);
+  await tapControl(page, /^Options for stop 1/);
+  await tapControl(page, 'Remove stop');
+  await tapControl(page, 'Back');
+  await findControl(page, 'Discard changes').tap({ trial: true });
+  const toastBox = await page.getByRole('alert').boundingBox();
+  const sheetTitleBox = await page.getByRole('heading', { name: 'Save this plan?' }).boundingBox();
+  expect(toastBox!.y + toastBox!.height).toBeLessThan(sheetTitleBox!.y);
+});

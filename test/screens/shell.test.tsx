@@ -1,12 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
 import { useLocales } from 'expo-localization';
-import { AccessibilityInfo, BackHandler } from 'react-native';
+import { AccessibilityInfo, BackHandler, Linking } from 'react-native';
 
+import { createPlanLink } from '../../src/lib/share/planLink';
+import { encodeRecord } from '../../src/lib/storage/recordFormat';
 import { createFixturePlan } from '../support/fixturePlan';
 import { pressControl, selectTab } from '../support/interactions';
 import { launchApp } from '../support/launchApp';
 import { createMemoryStorage } from '../support/memoryStorage';
 import { launchEditor } from '../support/planInteractions';
+import { launchWithUrl } from '../support/planSharing';
 
 function setDeviceLanguage(languageTag: string) {
   jest.mocked(useLocales).mockReturnValue([{ languageTag }] as never);
@@ -29,17 +32,58 @@ test('Home does not wait for the plans', async () => {
   expect(screen.getByRole('button', { name: /^Plan your day/ })).toBeOnTheScreen();
 });
 
-test('a render error shows a retry that brings the app back', async () => {
-  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
-  function CrashingMapView(): never {
-    throw new Error('Simulated render error');
-  }
-  await launchApp({ services: { MapView: CrashingMapView } });
-  await selectTab('Map');
-  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
-  await pressControl('Try again');
-  expect(screen.getByRole('tab', { name: 'Explore' })).toBeSelected();
-  consoleError.mockRestore();
+describe('a render error', () => {
+  const conditions = { isMapCrashing: true };
+  let consoleError: jest.SpyInstance;
+  beforeEach(() => {
+    consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  });
+  afterEach(() => consoleError.mockRestore());
+
+  test('shows a retry that brings the app back', async () => {
+    await launchApp({ conditions });
+    await selectTab('Map');
+    expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+    await pressControl('Try again');
+    expect(screen.getByRole('tab', { name: 'Explore' })).toBeSelected();
+  });
+
+  test('does not reopen the link that launched the app', async () => {
+    const { url } = createPlanLink(createFixturePlan());
+    await launchWithUrl(url, { conditions });
+    await pressControl('Back');
+    await selectTab('Map');
+    jest.mocked(Linking.getInitialURL).mockClear();
+    await pressControl('Try again');
+    expect(Linking.getInitialURL).not.toHaveBeenCalled();
+  });
+});
+
+describe('a stored dark appearance', () => {
+  const storedItems = { settings: encodeRecord({ appearance: 'dark' }) };
+
+  test("reaches the system's dialogs", async () => {
+    const { services } = await launchApp({ storedItems });
+    expect(services.systemTheme.setAppearance).toHaveBeenLastCalledWith('dark');
+  });
+
+  test('reaches the navigation bar', async () => {
+    const { services } = await launchApp({ storedItems });
+    expect(services.systemTheme.setNavigationBarScheme).toHaveBeenLastCalledWith('dark');
+  });
+});
+
+test('a sheet announces its title to screen readers', async () => {
+  await launchEditor();
+  await pressControl(/^Start area:/);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Start area');
+});
+
+test("a stepper's button has the current value for screen readers", async () => {
+  await launchEditor();
+  expect(screen.getByRole('button', { name: /^5 minutes more at stop 1/ })).toHaveAccessibilityValue({
+    text: /^1\sh$/,
+  });
 });
 
 test('the hardware back button closes a sheet and keeps its screen', async () => {

@@ -44,6 +44,8 @@ jest.doMock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
+jest.doMock('expo-navigation-bar', () => ({ NavigationBar: { setStyle: jest.fn() } }));
+
 jest.doMock('expo-location', () => ({
   Accuracy: { Balanced: 3 },
   getForegroundPermissionsAsync: async () => ({ granted: true }),

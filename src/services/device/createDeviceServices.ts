@@ -8,6 +8,7 @@ import { deviceGuideFileStore } from './deviceGuideFileStore';
 import { deviceLocationSource } from './deviceLocationSource';
 import { createDeviceNetworkMonitor } from './deviceNetworkMonitor';
 import { deviceShareSheet } from './deviceShareSheet';
+import { deviceSystemTheme } from './deviceSystemTheme';
 import { deviceUrlOpener } from './deviceUrlOpener';
 import { createHttpGuideClient } from './httpGuideClient';
 import { createOpenMeteoSource } from './openMeteoSource';
@@ -26,6 +27,7 @@ export function createDeviceServices(): Services {
     urlOpener: deviceUrlOpener,
     shareSheet: deviceShareSheet,
     dateTimeInput: deviceDateTimeInput,
+    systemTheme: deviceSystemTheme,
     location: deviceLocationSource,
     MapView: createYandexMapView({
       apiKey: process.env.EXPO_PUBLIC_YANDEX_MAPS_KEY,
