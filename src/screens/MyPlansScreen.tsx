@@ -5,10 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { DraftList } from '../features/plans/DraftList';
 import { SwipeablePlanCard } from '../features/plans/SwipeablePlanCard';
 import { useCreatePlan } from '../features/plans/useCreatePlan';
-import { useAppStore } from '../hooks/useAppStore';
+import { useAppStore, useStores } from '../hooks/useAppStore';
 import { useLocalization } from '../i18n/LocalizationProvider';
 import { sortPlansByUpdate } from '../lib/plan/sortPlans';
 import { openItineraryList, useRootNavigation } from '../navigation/useRootNavigation';
+import { loadPlansAndDrafts } from '../store/createStores';
 import { spacing } from '../theme/tokens';
 import { ActionButton } from '../ui/ActionButton';
 import { EmptyStateView } from '../ui/EmptyStateView';
@@ -46,6 +47,8 @@ function PlansHeader(): ReactElement {
   const { t } = useLocalization();
   const navigation = useRootNavigation();
   const createNewPlan = useCreatePlan();
+  const stores = useStores();
+  const hasLoadFailed = useAppStore('plans', (state) => state.status === 'failed');
   const unreadablePlanCount = useAppStore('plans', (state) => state.unreadableCount);
   const unreadableCount = unreadablePlanCount + useAppStore('drafts', (state) => state.unreadableCount);
   return (
@@ -62,26 +65,24 @@ function PlansHeader(): ReactElement {
       </View>
       {unreadableCount > 0 && <NoticeBanner message={t('plans.unreadable', { count: unreadableCount })} />}
       <DraftList />
+      {hasLoadFailed && (
+        <EmptyStateView
+          icon="error-outline"
+          title={t('plans.loadFailed')}
+          message={t('plans.loadFailedHint')}
+          action={{ label: t('common.retry'), onPress: () => loadPlansAndDrafts(stores) }}
+        />
+      )}
     </View>
   );
 }
 
-function PlansEmptyState(): ReactElement {
+function PlansEmptyState(): ReactElement | null {
   const { t } = useLocalization();
   const navigation = useRootNavigation();
   const status = useAppStore('plans', (state) => state.status);
-  const loadPlans = useAppStore('plans', (state) => state.load);
   if (status === 'loading') return <LoadingView />;
-  if (status === 'failed') {
-    return (
-      <EmptyStateView
-        icon="error-outline"
-        title={t('plans.loadFailed')}
-        message={t('plans.loadFailedHint')}
-        action={{ label: t('common.retry'), onPress: () => void loadPlans() }}
-      />
-    );
-  }
+  if (status === 'failed') return null;
   return (
     <EmptyStateView
       icon="route"

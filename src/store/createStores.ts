@@ -47,6 +47,10 @@ export async function loadStores(stores: Stores): Promise<void> {
     stores.delays.getState().load(),
     stores.guide.getState().load(),
   ]);
+  loadPlansAndDrafts(stores);
+}
+
+export function loadPlansAndDrafts(stores: Stores): void {
   void stores.plans.getState().load();
   void stores.drafts.getState().load();
 }

@@ -1,9 +1,10 @@
 import { fireEvent, act, screen } from '@testing-library/react-native';
 
+import { encodeRecord } from '../../src/lib/storage/recordFormat';
 import { createFixturePlan } from '../support/fixturePlan';
 import { advanceTime, pressControl, selectTab } from '../support/interactions';
 import { launchApp } from '../support/launchApp';
-import { createMemoryStorage } from '../support/memoryStorage';
+import { startTownWalk } from '../support/planInteractions';
 
 const createDatedPlan = (title: string, day: number) =>
   createFixturePlan(undefined, { title, updatedAt: `2027-06-0${day}T08:00:00.000Z` });
@@ -80,11 +81,27 @@ test('an unreadable record is reported and kept, and hides no other plan', async
   expect(app.storedItems.has('plan:damaged')).toBe(true);
 });
 
-test('a storage that cannot be listed offers a retry', async () => {
-  const getAllKeys = jest.fn().mockRejectedValue(new Error('Database is locked'));
-  await launchMyPlans({ services: { storage: { ...createMemoryStorage(), getAllKeys } } });
-  expect(screen.getByText("Couldn't open your plans")).toBeOnTheScreen();
-  getAllKeys.mockResolvedValue([]);
-  await pressControl('Try again');
-  expect(screen.getByText('No plans yet')).toBeOnTheScreen();
+describe('a storage that cannot be listed', () => {
+  const conditions = { isStorageLocked: true };
+
+  test('loads the plans on a retry', async () => {
+    const app = await launchMyPlans({ plans, conditions });
+    await app.setConditions({ isStorageLocked: false });
+    await pressControl('Try again');
+    expect(getListedTitles()).toHaveLength(3);
+  });
+
+  test('loads the drafts on a retry', async () => {
+    const app = await launchMyPlans({ storedItems: { [`draft:${plans[0].id}`]: encodeRecord(plans[0]) }, conditions });
+    await app.setConditions({ isStorageLocked: false });
+    await pressControl('Try again');
+    expect(screen.getByRole('button', { name: /^Continue editing, Plan B/ })).toBeOnTheScreen();
+  });
+
+  test('is still reported after a new plan is saved', async () => {
+    await launchApp({ conditions });
+    await startTownWalk();
+    await pressControl('Save');
+    expect(screen.getByText("Couldn't open your plans")).toBeOnTheScreen();
+  });
 });

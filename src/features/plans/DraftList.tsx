@@ -4,8 +4,8 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useLocalization } from '../../i18n/LocalizationProvider';
-import type { DraftsState } from '../../store/draftsStore';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
+import type { DraftsState } from '../../store/draftsStore';
 import { spacing } from '../../theme/tokens';
 import { ContentCard } from '../../ui/ContentCard';
 import { Icon } from '../../ui/Icon';
