@@ -65,7 +65,12 @@ export const exploreScenes: Scene[] = [
   { name: 'explore-search-no-match', prepare: (page) => searchFor(page, 'ski lift') },
   { name: 'explore-place', storedItems, prepare: (page) => openPlace(page, 'Bitez Beach') },
   { name: 'explore-place-facilities', scrollOffset: 560, prepare: (page) => openPlace(page, 'Bitez Beach') },
-  { name: 'explore-place-guidance', scrollOffset: 1240, prepare: (page) => openPlace(page, 'Bitez Beach') },
+  {
+    name: 'explore-place-facility-sources',
+    scrollOffset: 860,
+    prepare: (page) => openPlace(page, 'Bitez Beach', /more sources$/),
+  },
+  { name: 'explore-place-guidance', scrollOffset: 1100, prepare: (page) => openPlace(page, 'Bitez Beach') },
   { name: 'explore-place-visit', scrollOffset: 480, prepare: (page) => openPlace(page, 'Orfoz') },
   {
     name: 'explore-place-nearby-and-sources',

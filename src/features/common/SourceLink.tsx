@@ -47,6 +47,6 @@ function allowLineBreaksInHosts(title: string): string {
 }
 
 const styles = StyleSheet.create({
-  link: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xs },
+  link: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: 6 },
   text: { flex: 1 },
 });

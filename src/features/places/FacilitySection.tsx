@@ -10,6 +10,7 @@ import { ContentCard } from '../../ui/ContentCard';
 import { Icon } from '../../ui/Icon';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { CollapsibleSources } from '../common/CollapsibleSources';
+import { useRowDensity } from '../common/useRowDensity';
 import { FACILITY_ICONS } from './facilityIcons';
 import { VerificationBadge } from './VerificationBadge';
 
@@ -50,16 +51,15 @@ export function FacilitySection({ facilities }: { facilities: readonly Facility[
 
 function FacilityRow({ facility: { type, verified } }: { facility: Facility }): ReactElement {
   const { t } = useLocalization();
+  const isStacked = useRowDensity() === 'minimal';
   const name = t(`facilities.types.${type}`);
   const status = t(verified ? 'facilities.verified' : 'facilities.unverified');
   return (
-    <View accessible aria-label={`${name}, ${status}`} style={styles.row}>
-      <View style={styles.iconAndName}>
-        <Icon name={FACILITY_ICONS[type]} />
-        <AppText variant="bodyStrong" style={styles.name}>
-          {name}
-        </AppText>
-      </View>
+    <View accessible aria-label={`${name}, ${status}`} style={isStacked ? styles.stackedRow : styles.row}>
+      {!isStacked && <Icon name={FACILITY_ICONS[type]} />}
+      <AppText variant="bodyStrong" style={!isStacked && styles.name}>
+        {name}
+      </AppText>
       <VerificationBadge isVerified={verified} label={status} />
     </View>
   );
@@ -67,13 +67,7 @@ function FacilityRow({ facility: { type, verified } }: { facility: Facility }): 
 
 const styles = StyleSheet.create({
   list: { gap: spacing.lg, padding: spacing.lg },
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.xs,
-  },
-  iconAndName: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, maxWidth: '100%' },
-  name: { flexShrink: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stackedRow: { alignItems: 'flex-start', gap: spacing.xs },
+  name: { flex: 1 },
 });

@@ -6,7 +6,7 @@ export const FACILITY_ICONS: Record<FacilityType, IconName> = {
   showers: 'shower',
   toilets: 'wc',
   parking: 'local-parking',
-  shade: 'park',
+  shade: 'nature-people',
   accessibleEntry: 'accessible',
   lifeguard: 'support',
 };
