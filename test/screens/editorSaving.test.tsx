@@ -142,6 +142,24 @@ describe('leaving', () => {
     expect(screen.getByLabelText(/^Note for stop 1/)).toHaveDisplayValue('Tickets');
   });
 
+  test('a new plan that was left blank is dropped without a question', async () => {
+    await launchApp();
+    await selectTab('Plans');
+    await pressControl('New plan');
+    await pressControl('Back');
+    expect(screen.getByText('My plans')).toBeOnTheScreen();
+    expect(screen.queryByText('Continue editing')).toBeNull();
+  });
+
+  test('a new plan with only a title asks', async () => {
+    await launchApp();
+    await selectTab('Plans');
+    await pressControl('New plan');
+    await enterText('Plan title', 'Boat day');
+    await pressControl('Back');
+    expect(screen.getByText('Save this plan?')).toBeOnTheScreen();
+  });
+
   test('an edit that was reverted asks nothing', async () => {
     await launchEditor();
     await pressControl(/^5 minutes more at stop 1/);

@@ -23,6 +23,11 @@ describe('checks', () => {
     expect(texts).toEqual(['Bodrum Marina', expect.stringMatching(/^Sunset/), 'Ancient Theatre']);
   });
 
+  test('the sunset is drawn after an earlier return', async () => {
+    await launchEditor(createFixturePlan(['theatre'], { date: '2027-07-10', returnTime: '12:00' }));
+    expect(screen.getAllByText(/^(Sunset|Back in)/).at(-1)).toHaveTextContent(/^Sunset/);
+  });
+
   test('a walking leg over an hour warns on an undated plan', async () => {
     await launchEditor(createFixturePlan(['marina', 'bitez-beach']));
     expect(screen.getByText('A long walk to get here: 1 h 15 min')).toBeOnTheScreen();

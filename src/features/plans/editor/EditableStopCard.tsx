@@ -42,7 +42,10 @@ export function EditableStopCard({ planId, stop, stopName, index, isLast }: Prop
     <ContentCard>
       <View style={styles.header}>
         {isListed ? (
-          <TouchTarget onPress={() => navigation.push('PlaceDetail', { placeId: stop.placeId })} style={styles.summary}>
+          <TouchTarget
+            onPress={() => navigation.navigate('PlaceDetail', { placeId: stop.placeId })}
+            style={styles.summary}
+          >
             {summary}
           </TouchTarget>
         ) : (
@@ -68,7 +71,7 @@ export function EditableStopCard({ planId, stop, stopName, index, isLast }: Prop
             onChange={(visitMinutes) => editPlan((plan) => updateStop(plan, stop.id, { visitMinutes }))}
           />
         </View>
-        <View style={styles.buttons}>
+        <View style={[styles.buttons, density === 'regular' && styles.twoButtonWidth]}>
           {!isNoteShown && density !== 'narrow' && (
             <IconButton
               icon="edit-note"
@@ -123,5 +126,6 @@ const styles = StyleSheet.create({
   },
   stepper: { flex: 1, maxWidth: 200 },
   fullWidthStepper: { width: '100%', paddingRight: spacing.sm },
-  buttons: { flexDirection: 'row', marginLeft: 'auto' },
+  buttons: { flexDirection: 'row', justifyContent: 'flex-end', marginLeft: 'auto' },
+  twoButtonWidth: { width: 2 * MIN_TOUCH_SIZE },
 });

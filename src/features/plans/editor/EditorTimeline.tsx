@@ -7,11 +7,13 @@ import Sortable, { type SortableGridRenderItemInfo } from 'react-native-sortable
 
 import { useGuideIndex } from '../../../hooks/useGuideIndex';
 import { findPlanChecks } from '../../../lib/checks/planChecks';
+import { computeReturnTrip } from '../../../lib/checks/returnTrip';
 import { findSunset } from '../../../lib/checks/sunset';
 import { moveStop } from '../../../lib/plan/editPlan';
 import { isBoatLeg } from '../../../lib/plan/legs';
 import type { PlanContent } from '../../../lib/plan/schema';
 import { computeTimeline } from '../../../lib/plan/timeline';
+import { MIN_TOUCH_SIZE } from '../../../theme/tokens';
 import { DepartureRow } from '../../common/DepartureRow';
 import { ReturnTripRow } from '../../common/ReturnTripRow';
 import { usePlanEdits } from '../usePlanEdits';
@@ -31,6 +33,9 @@ export function EditorTimeline({ planId, plan, scrollRef }: Props): ReactElement
   const { visits } = computeTimeline(plan);
   const checks = findPlanChecks(plan, guideIndex);
   const sunset = findSunset(plan, guideIndex);
+  const returnTrip = computeReturnTrip(plan, guideIndex);
+  const isSunsetAfterReturn =
+    sunset && returnTrip && returnTrip.kind !== 'unknown' && sunset.sunsetMinutes > returnTrip.arrivalMinutes;
 
   const rows = plan.stops.map((stop, index): EditorStopRowProps => {
     const origin = plan.stops[index - 1];
@@ -43,7 +48,8 @@ export function EditorTimeline({ planId, plan, scrollRef }: Props): ReactElement
       mode: plan.mode,
       isByBoat: origin !== undefined && isBoatLeg(origin, stop),
       checks: checks.filter((check) => check.stopId === stop.id),
-      sunsetMinutes: sunset?.precedingStopCount === index + 1 ? sunset.sunsetMinutes : undefined,
+      sunsetMinutes:
+        sunset?.precedingStopCount === index + 1 && !isSunsetAfterReturn ? sunset.sunsetMinutes : undefined,
     };
   });
 
@@ -65,12 +71,15 @@ export function EditorTimeline({ planId, plan, scrollRef }: Props): ReactElement
         customHandle
         scrollableRef={scrollRef}
         dragActivationDelay={0}
+        // The default of 5 pt cancels a quick drag, which moves further in the frame before it activates.
+        dragActivationFailOffset={MIN_TOUCH_SIZE}
         enableActiveItemSnap={false}
         overDrag="vertical"
         activeItemScale={1.02}
         onDragEnd={({ fromIndex, toIndex }) => dropStop(fromIndex, toIndex)}
       />
       <ReturnTripRow plan={plan} />
+      {isSunsetAfterReturn && <SunsetRow sunsetMinutes={sunset.sunsetMinutes} />}
     </View>
   );
 }

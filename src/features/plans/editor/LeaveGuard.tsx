@@ -5,6 +5,7 @@ import { useAppStore, useStores } from '../../../hooks/useAppStore';
 import { useLocalization } from '../../../i18n/LocalizationProvider';
 import { ActionButton } from '../../../ui/ActionButton';
 import { ModalSheet, SheetSection } from '../../../ui/ModalSheet';
+import { useDiscardBlankDraft } from './useDiscardBlankDraft';
 import { useSaveDraft } from './useSaveDraft';
 
 /**
@@ -17,10 +18,11 @@ export function LeaveGuard({ planId }: { planId: string }): ReactElement | null 
   const isFocused = useIsFocused();
   const { drafts } = useStores();
   const hasDraft = useAppStore('drafts', (state) => planId in state.draftsById);
+  const isBlank = useDiscardBlankDraft(planId);
   const { saveDraft } = useSaveDraft(planId);
   const [pendingAction, setPendingAction] = useState<NavigationAction>();
 
-  usePreventRemove(hasDraft && isFocused, ({ data }) => {
+  usePreventRemove(hasDraft && !isBlank && isFocused, ({ data }) => {
     // Save and Delete remove the draft and leave before this component has re-rendered.
     if (planId in drafts.getState().draftsById) setPendingAction(data.action);
     else navigation.dispatch(data.action);
