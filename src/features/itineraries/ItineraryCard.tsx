@@ -29,7 +29,7 @@ export function ItineraryCard({ itinerary, onPress }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: radii.lg },
+  card: { flexGrow: 1, borderRadius: radii.lg },
   cover: { width: '100%', aspectRatio: 1.9 },
   text: { gap: 6, padding: 14, paddingTop: spacing.md },
 });
