@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback, useState } from 'react';
 
-import { SHARE_ICON } from '../features/common/icons';
+import { SHARE_ICON } from '../features/common/shareIcon';
 import { BestOrderSheet } from '../features/plans/editor/BestOrderSheet';
 import { EditorBody } from '../features/plans/editor/EditorBody';
 import { LeaveGuard } from '../features/plans/editor/LeaveGuard';

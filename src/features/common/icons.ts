@@ -1,5 +1,3 @@
-import { Platform } from 'react-native';
-
 import type { Category, TravelMode } from '../../lib/guide/schema';
 import type { IconName } from '../../ui/Icon';
 
@@ -17,6 +15,3 @@ export const CATEGORY_ICONS: Record<Category, IconName> = {
 };
 
 export const MODE_ICONS: Record<TravelMode, IconName> = { walk: 'directions-walk', drive: 'directions-car' };
-
-/** Each platform has its own symbol for sharing. */
-export const SHARE_ICON: IconName = Platform.OS === 'android' ? 'share' : 'ios-share';

@@ -12,7 +12,7 @@ import { ActionButton } from '../../ui/ActionButton';
 import { ModalSheet, SheetSection } from '../../ui/ModalSheet';
 import { NoticeBanner } from '../../ui/NoticeBanner';
 import { SwitchRow } from '../../ui/SwitchRow';
-import { SHARE_ICON } from '../common/icons';
+import { SHARE_ICON } from '../common/shareIcon';
 import { MessagePreview } from './MessagePreview';
 import { PlanQrCode } from './PlanQrCode';
 import { useShareMessage } from './useShareMessage';
