@@ -1,21 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
-import { useLocales } from 'expo-localization';
 import { AccessibilityInfo, BackHandler, Linking } from 'react-native';
 
 import { createPlanLink } from '../../src/lib/share/planLink';
 import { encodeRecord } from '../../src/lib/storage/recordFormat';
+import { setDeviceLanguage } from '../support/deviceLanguage';
 import { createFixturePlan } from '../support/fixturePlan';
 import { pressControl, selectTab } from '../support/interactions';
 import { launchApp } from '../support/launchApp';
 import { createMemoryStorage } from '../support/memoryStorage';
 import { launchEditor } from '../support/planInteractions';
 import { launchWithUrl } from '../support/planSharing';
-
-function setDeviceLanguage(languageTag: string) {
-  jest.mocked(useLocales).mockReturnValue([{ languageTag }] as never);
-}
-
-afterEach(() => setDeviceLanguage('en-GB'));
 
 test.each([
   ['ru-RU', 'Обзор'],

@@ -1,5 +1,7 @@
 import { configure } from '@testing-library/react-native';
 
+import { setDeviceLanguage } from './deviceLanguage';
+
 configure({ asyncUtilTimeout: 5000 });
 
 /** The test renderer creates no native views, so the libraries that look one up warn. */
@@ -14,6 +16,8 @@ console.warn = (...parameters) => {
 beforeEach(() => {
   jest.useFakeTimers();
 });
+
+beforeEach(() => setDeviceLanguage('en-GB'));
 
 afterEach(() => {
   jest.clearAllTimers();

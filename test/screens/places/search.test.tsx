@@ -1,20 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { useLocales } from 'expo-localization';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { createLocalization } from '../../../src/i18n/createLocalization';
 import { LANGUAGES } from '../../../src/lib/text/languages';
 import { bundledGuide } from '../../../src/services/device/bundledGuide';
+import { setDeviceLanguage } from '../../support/deviceLanguage';
 import { enterText, pressControl } from '../../support/interactions';
 import { launchApp } from '../../support/launchApp';
 import { getListedPlaceNames, searchGuide } from '../../support/placeInteractions';
-
-function setDeviceLanguage(languageTag: string) {
-  jest.mocked(useLocales).mockReturnValue([{ languageTag }]);
-}
-
-afterEach(() => setDeviceLanguage('en-GB'));
 
 describe.each(LANGUAGES)('the built-in guide with the interface in %s', (language) => {
   const { t, localize } = createLocalization(language);

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import { useLocales } from 'expo-localization';
 
 import { catalogues } from '../../../src/i18n/catalogues';
 import { moveStop, updateStop } from '../../../src/lib/plan/editPlan';
 import { parsePlanLink } from '../../../src/lib/share/planLink';
+import { setDeviceLanguage } from '../../support/deviceLanguage';
 import { fixtureGuideIndex } from '../../support/fixtureGuide';
 import { createFixturePlan } from '../../support/fixturePlan';
 import { pressControl, selectTab } from '../../support/interactions';
@@ -28,8 +28,6 @@ async function openShareSheet(sharedPlan, options) {
   await pressControl('Share');
   return app;
 }
-
-afterEach(() => jest.mocked(useLocales).mockReturnValue([{ languageTag: 'en-GB' }]));
 
 describe('message', () => {
   test('it stands alone, with the date in Bodrum, and ends with the link', async () => {
@@ -61,7 +59,7 @@ describe('message', () => {
   });
 
   test("it is in the sender's language", async () => {
-    jest.mocked(useLocales).mockReturnValue([{ languageTag: 'ru-RU' }]);
+    setDeviceLanguage('ru-RU');
     const { services } = await launchApp({ plans: [plan] });
     await selectTab(catalogues.ru.tabs.plans);
     await pressControl(/^Old town/);
