@@ -13,6 +13,7 @@ import { IconLabel } from '../../ui/IconLabel';
 import { GuidePicture } from '../common/GuidePicture';
 import { MODE_ICONS } from '../common/icons';
 import { useAreaName } from '../common/useAreaName';
+import { useRowDensity } from '../common/useRowDensity';
 import { useStopName } from './useStopName';
 
 const PHASE_MESSAGE_KEYS = {
@@ -28,19 +29,20 @@ export function ActiveStopSummary({ day, phase }: Props): ReactElement {
   const { t } = useLocalization();
   const { placesById } = useGuideIndex();
   const getStopName = useStopName();
+  const hasThumbnail = useRowDensity() !== 'minimal';
   const { stops } = day.savedPlan;
   const stop = stops[phase.stopIndex]!;
   return (
     <>
       <View style={styles.stop}>
-        <GuidePicture photos={placesById.get(stop.placeId)?.photos} size="thumbnail" style={styles.thumbnail} />
+        {hasThumbnail && (
+          <GuidePicture photos={placesById.get(stop.placeId)?.photos} size="thumbnail" style={styles.thumbnail} />
+        )}
         <View style={styles.stopText}>
           <AppText variant="captionStrong" color="primary">
             {t(PHASE_MESSAGE_KEYS[phase.kind], { number: phase.stopIndex + 1, total: stops.length })}
           </AppText>
-          <AppText variant="section" maxFontSizeMultiplier={1.3}>
-            {getStopName(stop)}
-          </AppText>
+          <AppText variant="section">{getStopName(stop)}</AppText>
         </View>
       </View>
       {stop.note.trim() !== '' && <IconLabel icon="notes" label={stop.note} />}
@@ -53,10 +55,11 @@ function DueTimePanel({ day, phase }: Props): ReactElement {
   const { colors } = useTheme();
   const { t, formatDuration } = useLocalization();
   const getStopName = useStopName();
-  const { stops, mode, startAreaId } = day.savedPlan;
+  const { stops, mode, startAreaId, returnTime } = day.savedPlan;
   const area = useAreaName(startAreaId);
   const stop = stops[phase.stopIndex]!;
   const nextStop = phase.kind === 'visiting' ? stops[phase.stopIndex + 1] : undefined;
+  const isLastVisit = phase.kind === 'visiting' && !nextStop;
 
   function describeDueTime(): string {
     const time = formatTimelineMinutes(phase.dueMinutes);
@@ -84,14 +87,15 @@ function DueTimePanel({ day, phase }: Props): ReactElement {
           })}
         />
       )}
+      {isLastVisit && returnTime && <IconLabel icon="alarm" label={t('share.backBy', { time: returnTime })} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stop: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md, rowGap: spacing.sm },
+  stop: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   thumbnail: { width: 64, height: 64, borderRadius: radii.sm },
-  stopText: { flexGrow: 1, flexShrink: 1, flexBasis: 160, gap: 2 },
+  stopText: { flex: 1, gap: 2 },
   panel: { gap: spacing.xs, padding: spacing.md, borderRadius: radii.sm },
   dueTime: {
     flexDirection: 'row',

@@ -36,6 +36,11 @@ test('after the end it says so and offers no delay', async () => {
   expect(screen.queryByRole('button', { name: "I'm running late" })).toBeNull();
 });
 
+test('during the last visit it shows the return time', async () => {
+  await launchAt('12:00', [{ ...plan, returnTime: '13:00' }]);
+  expect(getCard()).toHaveTextContent(/Leave at 12:21.*Back by 13:00/);
+});
+
 test('after the last stop it shows the return time until that passes', async () => {
   const app = await launchAt('12:30', [{ ...plan, returnTime: '13:00' }]);
   expect(getCard()).toHaveTextContent(/Back by 13:00/);

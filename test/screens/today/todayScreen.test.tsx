@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { encodeRecord } from '../../../src/lib/storage/recordFormat';
 import { createFixturePlan } from '../../support/fixturePlan';
@@ -52,6 +53,13 @@ describe('the day', () => {
 });
 
 describe("I'm running late", () => {
+  test('the total delay is announced to screen readers', async () => {
+    await openTodayAt('10:30');
+    await reportDelay(15);
+    await reportDelay(5);
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Running 20\u00a0min late');
+  });
+
   test('the remaining times move and past ones stay', async () => {
     await openTodayAt('10:30');
     await reportDelay(15);
