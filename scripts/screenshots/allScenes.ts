@@ -6,6 +6,7 @@ import { plannerScenes } from './scenes/plannerScenes';
 import { planScenes } from './scenes/planScenes';
 import { settingScenes } from './scenes/settingScenes';
 import { shareScenes } from './scenes/shareScenes';
+import { todayScenes } from './scenes/todayScenes';
 
 export const ALL_SCENES: Scene[] = [
   ...exploreScenes,
@@ -13,6 +14,7 @@ export const ALL_SCENES: Scene[] = [
   ...planScenes,
   ...plannerScenes,
   ...shareScenes,
+  ...todayScenes,
   ...mapScenes,
   ...settingScenes,
 ];

@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 
 import { updateStop } from '../../../src/lib/plan/editPlan';
-import type { Plan } from '../../../src/lib/plan/schema';
 import { createPlanLink } from '../../../src/lib/share/planLink';
 import { enterText, selectTab, setConditions, tapControl } from '../appDriver';
 import { createItineraryPlan, createPlaceListPlan } from '../samplePlans';
@@ -13,20 +12,11 @@ const plan = updateStop(itineraryPlan, itineraryPlan.stops[2]!.id, { note: 'Tick
 const { url } = createPlanLink(plan);
 
 const longNotesPlan = { ...plan, stops: plan.stops.map((stop) => ({ ...stop, note: '带上水和帽子。'.repeat(70) })) };
+const fullPlan = createPlaceListPlan(Array(5).fill(['bodrum-castle', 'mausoleum', 'myndos-gate']).flat());
 const unknownPlacePlan = {
   ...plan,
   stops: plan.stops.map((stop, index) => (index === 0 ? { ...stop, placeId: 'added-later' } : stop)),
 };
-const dinnerPlan = createPlaceListPlan(['limon-gumusluk'], {
-  title: 'Sunset dinner',
-  date: plan.date,
-  startTime: '19:30',
-});
-const eveningPlan = createPlaceListPlan(['bodrum-windmills', 'myndos-gate', 'bitez-beach'], {
-  date: plan.date,
-  startTime: '16:45',
-  returnTime: '21:00',
-});
 
 async function openImport(page: Page): Promise<void> {
   await selectTab(page, 'Plans');
@@ -39,25 +29,11 @@ async function importText(page: Page, text: string): Promise<void> {
   await tapControl(page, 'Preview');
 }
 
-/** Returns a scene that starts on Home at `time` in Bodrum on the plans' date and taps each of `controlNames`. */
-function createTodayScene(name: string, time: string, plans: Plan[], ...controlNames: (string | RegExp)[]): Scene {
-  return {
-    name,
-    plans,
-    conditions: { fixedTime: `${plan.date}T${time}+03:00` },
-    async prepare(page) {
-      for (const controlName of controlNames) await tapControl(page, controlName);
-    },
-  };
-}
-
-const TODAY_CARD = /^Today: /;
-const DELAY_CONTROLS = ["I'm running late", /^\+45 min/];
-
 export const shareScenes: Scene[] = [
   createEditorScene({ name: 'share-sheet', plans: [plan] }, 'Share'),
   createEditorScene({ name: 'share-sheet-message', plans: [plan], scrollOffset: 2000 }, 'Share'),
   createEditorScene({ name: 'share-sheet-long-notes', plans: [longNotesPlan] }, 'Share'),
+  createEditorScene({ name: 'share-sheet-without-qr-code', plans: [fullPlan] }, 'Share'),
   createEditorScene({ name: 'share-link-copied', plans: [plan] }, 'Share', 'Copy link'),
   createEditorScene({ name: 'share-export-undated', plans: [{ ...plan, date: undefined }] }, 'More'),
   { name: 'share-import', prepare: openImport },
@@ -77,26 +53,6 @@ export const shareScenes: Scene[] = [
     async prepare(page: Page): Promise<void> {
       await page.goto('/plan#WzEs');
       await page.getByText("This plan link can't be read").waitFor({ timeout: 120_000 });
-    },
-  },
-  createTodayScene('today-card-before-start', '07:50', [plan]),
-  createTodayScene('today-card-two-plans', '10:10', [plan, dinnerPlan]),
-  { ...createTodayScene('today-card-delayed', '17:20', [eveningPlan], ...DELAY_CONTROLS), scrollOffset: 200 },
-  createTodayScene('today-card-finished', '12:45', [plan]),
-  createTodayScene('today-visiting', '10:10', [plan], TODAY_CARD),
-  createTodayScene('today-travelling', '09:10', [plan], TODAY_CARD),
-  createTodayScene('today-delay-sheet', '17:20', [eveningPlan], TODAY_CARD, "I'm running late"),
-  createTodayScene('today-delayed', '17:20', [eveningPlan], TODAY_CARD, ...DELAY_CONTROLS),
-  {
-    ...createTodayScene('today-delayed-timeline', '17:20', [eveningPlan], TODAY_CARD, ...DELAY_CONTROLS),
-    scrollOffset: 2000,
-  },
-  createTodayScene('today-finished', '15:00', [plan], TODAY_CARD),
-  {
-    ...createTodayScene('today-date-passed', '15:00', [plan]),
-    async prepare(page: Page): Promise<void> {
-      await tapControl(page, TODAY_CARD);
-      await setConditions(page, { fixedTime: '2027-07-12T09:00+03:00' });
     },
   },
 ];
