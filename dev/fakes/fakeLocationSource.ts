@@ -2,7 +2,7 @@ import type { LocationPermission, LocationSource } from '../../src/services/loca
 import type { ConditionsStore } from './conditions';
 
 /** The waterfront of Bitez. */
-export const FAKE_POSITION = { lat: 37.0265, lon: 27.38 };
+const FAKE_POSITION = { lat: 37.0265, lon: 27.38 };
 
 /** Like a fresh install, it has no permission until the app requests it. */
 export function createFakeLocationSource(conditions: ConditionsStore): LocationSource {
