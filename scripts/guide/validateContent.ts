@@ -9,6 +9,7 @@ import { checkEntryReferences, checkPictureReferences } from './content/checkRef
 import { ContentReader } from './content/contentReader';
 import type { Settings } from './content/contentSchemas';
 import { type Content, readContent, readSettings, SETTINGS_FILE } from './content/readContent';
+import { YAML_EXTENSIONS } from './content/readYaml';
 import { checkRoutes } from './content/routes';
 import { GuideBuildError } from './errors';
 import type { Picture } from './pictures/picture';
@@ -33,6 +34,7 @@ export async function validateContent(contentDirectory: string): Promise<Validat
   const content = readContent(reader);
   const catalog = await readPictureCatalog(reader);
 
+  reader.checkMisplacedFiles(YAML_EXTENSIONS, SETTINGS_FILE);
   checkEntryCounts(reader, content);
   checkEntryReferences(reader, content);
   checkPictureReferences(reader, content, settings, catalog);

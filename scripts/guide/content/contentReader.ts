@@ -1,5 +1,5 @@
 import { isUtf8 } from 'node:buffer';
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { type ContentError, type FieldPath, formatFieldPath, getErrorMessage } from '../errors';
@@ -12,6 +12,7 @@ const IGNORED_FILE_NAME_PATTERN = /^\.|~$|^(Thumbs\.db|desktop\.ini|README\.md)$
 export class ContentReader {
   readonly errors: ContentError[] = [];
   private readonly contentDirectory: string;
+  private readonly listedDirectories = new Set<string>();
 
   constructor(contentDirectory: string) {
     this.contentDirectory = contentDirectory;
@@ -23,6 +24,7 @@ export class ContentReader {
 
   /** Returns the files with one of `extensions`, in any case. Any other file is an error, not silently left out. */
   listFiles(directory: string, extensions: readonly string[]): string[] {
+    this.listedDirectories.add(directory);
     const files: string[] = [];
     for (const fileName of listFileNames(path.join(this.contentDirectory, directory))) {
       if (IGNORED_FILE_NAME_PATTERN.test(fileName)) continue;
@@ -31,6 +33,25 @@ export class ContentReader {
       else this.reportError(file, [], `Unexpected file: ${directory}/ holds only ${extensions.join(', ')} files`);
     }
     return files;
+  }
+
+  /**
+   * Reports each file with one of `extensions`, other than `settingsFile`, that is at the top level or in a top-level
+   * directory that `listFiles` was not called for. Call it after all content is read.
+   */
+  checkMisplacedFiles(extensions: readonly string[], settingsFile: string): void {
+    const files = readdirSync(this.contentDirectory, { withFileTypes: true })
+      .filter(({ name }) => !IGNORED_FILE_NAME_PATTERN.test(name) && !this.listedDirectories.has(name))
+      .flatMap((entry) =>
+        entry.isDirectory()
+          ? listFileNames(path.join(this.contentDirectory, entry.name)).map((fileName) => `${entry.name}/${fileName}`)
+          : entry.name,
+      );
+    const directories = [...this.listedDirectories].map((directory) => `${directory}/`).join(', ');
+    for (const file of files) {
+      if (file === settingsFile || !hasExtension(file, extensions)) continue;
+      this.reportError(file, [], `Unexpected file: move it to one of ${directories}`);
+    }
   }
 
   readBytes(file: string): Buffer | undefined {

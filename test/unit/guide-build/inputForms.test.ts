@@ -77,4 +77,10 @@ describe('ambiguous or malformed input', () => {
       'places/pier.yaml.txt: Unexpected file: places/ holds only .yaml, .yml files',
     ]);
   });
+
+  it.each(['pier.yaml', 'place/pier.yaml'])('does not leave out a place saved as %s', async (file) => {
+    expect(await collectErrors({ [file]: PLACE })).toEqual([
+      expect.stringContaining(`${file}: Unexpected file: move it to one of areas/, `),
+    ]);
+  });
 });
