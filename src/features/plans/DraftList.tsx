@@ -10,6 +10,7 @@ import { spacing } from '../../theme/tokens';
 import { ContentCard } from '../../ui/ContentCard';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
+import { useRowDensity } from '../common/useRowDensity';
 
 /** Offers each unsaved draft, such as one recovered after a process kill. */
 export function DraftList(): ReactElement | null {
@@ -30,11 +31,12 @@ export function DraftList(): ReactElement | null {
 function DraftCard({ planId }: { planId: string }): ReactElement {
   const { t } = useLocalization();
   const navigation = useRootNavigation();
+  const hasIcon = useRowDensity() !== 'minimal';
   const title = useAppStore('drafts', (state) => state.draftsById[planId]?.title.trim());
   return (
     <ContentCard>
       <ListRow
-        icon="edit-note"
+        icon={hasIcon ? 'edit-note' : undefined}
         label={t('plans.continueDraft')}
         description={`${title || t('plans.defaultTitle')} · ${t('plans.unsaved')}`}
         trailing={<Icon name="chevron-right" />}
