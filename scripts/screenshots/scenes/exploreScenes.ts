@@ -100,4 +100,8 @@ export const exploreScenes: Scene[] = [
     },
   },
   { name: 'explore-driver-card', prepare: (page) => openPlace(page, 'Bodrum Castle', 'Show to driver') },
+  {
+    name: 'explore-driver-card-long-word',
+    prepare: (page) => openPlace(page, 'Yalıkavak Windmills', 'Show to driver'),
+  },
 ];

@@ -8,6 +8,7 @@ import { spacing } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { TouchTarget } from '../../ui/TouchTarget';
+import { useRowDensity } from './useRowDensity';
 
 type Props = {
   source: Source;
@@ -18,6 +19,7 @@ type Props = {
 export function SourceLink({ source, subject }: Props): ReactElement {
   const { t, formatDate } = useLocalization();
   const openUrl = useOpenUrl();
+  const density = useRowDensity();
   const retrievedText = t('common.sourceRetrieved', { date: formatDate(source.retrieved, 'full') });
   const dates = source.publishedYear === undefined ? retrievedText : `${source.publishedYear} · ${retrievedText}`;
   return (
@@ -30,7 +32,7 @@ export function SourceLink({ source, subject }: Props): ReactElement {
       <View style={styles.text}>
         {subject !== undefined && <AppText variant="captionStrong">{subject}</AppText>}
         <AppText variant="caption" color="primary">
-          {allowLineBreaksInHosts(source.title)}
+          {density === 'minimal' ? allowLineBreaksInHosts(source.title) : source.title}
         </AppText>
         <AppText variant="caption" color="textSecondary">
           {dates}
@@ -41,7 +43,7 @@ export function SourceLink({ source, subject }: Props): ReactElement {
   );
 }
 
-/** Adds a zero-width space before each dot of a host name, which is otherwise one word that may be wider than a line. */
+/** Adds a zero-width space before each dot of a host name, which in large text may be wider than a line. */
 function allowLineBreaksInHosts(title: string): string {
   return title.replace(/\.(?=[a-z])/g, '\u200b.');
 }
