@@ -65,3 +65,11 @@ test("a toast does not cover a sheet's buttons", async ({ page }) => {
   const sheetTitleBox = await page.getByRole('heading', { name: 'Save this plan?' }).boundingBox();
   expect(toastBox!.y + toastBox!.height).toBeLessThan(sheetTitleBox!.y);
 });
+
+test('an added stop scrolls into view', async ({ page }) => {
+  await openApp(page, { plans: [plan] });
+  await openPlan(page);
+  await tapControl(page, 'Add stop');
+  await tapControl(page, /^Yahşi Beach/);
+  await expect(findControl(page, /^Options for stop 4/)).toBeInViewport({ ratio: 1 });
+});

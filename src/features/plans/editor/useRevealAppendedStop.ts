@@ -3,19 +3,23 @@ import type { ScrollView } from 'react-native';
 
 import type { PlanStop } from '../../../lib/plan/schema';
 
-/** Returns an `onContentSizeChange` handler that scrolls to a newly appended stop once it has been laid out. */
+/** The sortable grid takes its new height only after it has measured the row, so the content grows more than once. */
+const LAYOUT_TIMEOUT_MILLISECONDS = 1000;
+
+/** Returns an `onContentSizeChange` handler that scrolls to a newly appended stop while it is being laid out. */
 export function useRevealAppendedStop(stops: readonly PlanStop[], scrollRef: RefObject<ScrollView | null>): () => void {
   const previousStopsRef = useRef(stops);
-  const isRevealPendingRef = useRef(false);
+  const isRevealingRef = useRef(false);
 
   useEffect(() => {
     const previousStops = previousStopsRef.current;
     previousStopsRef.current = stops;
-    isRevealPendingRef.current = stops.length > previousStops.length && stops.at(-1)?.id !== previousStops.at(-1)?.id;
+    isRevealingRef.current = stops.length > previousStops.length && stops.at(-1)?.id !== previousStops.at(-1)?.id;
+    const timeoutId = setTimeout(() => (isRevealingRef.current = false), LAYOUT_TIMEOUT_MILLISECONDS);
+    return () => clearTimeout(timeoutId);
   }, [stops]);
 
   return () => {
-    if (isRevealPendingRef.current) scrollRef.current?.scrollToEnd();
-    isRevealPendingRef.current = false;
+    if (isRevealingRef.current) scrollRef.current?.scrollToEnd();
   };
 }
