@@ -37,6 +37,14 @@ export function EditableStopCard({ planId, stop, stopName, index, isLast }: Prop
   const isNoteShown = hasNote || isEditingNote;
   const startNote = (): void => setIsEditingNote(true);
   const summary = <StopSummary stop={stop} isThumbnailHidden={density !== 'regular'} />;
+  // Screen reader users reorder with the stop's menu.
+  const dragHandle = (
+    <Sortable.Handle>
+      <View aria-hidden testID={`drag-handle-${index + 1}`} style={styles.handle}>
+        <Icon name="drag-indicator" size={24} color="outline" />
+      </View>
+    </Sortable.Handle>
+  );
 
   return (
     <ContentCard>
@@ -51,12 +59,7 @@ export function EditableStopCard({ planId, stop, stopName, index, isLast }: Prop
         ) : (
           <View style={styles.summary}>{summary}</View>
         )}
-        <Sortable.Handle>
-          {/* Screen reader users reorder with the stop's menu. */}
-          <View aria-hidden testID={`drag-handle-${index + 1}`} style={styles.handle}>
-            <Icon name="drag-indicator" size={24} color="outline" />
-          </View>
-        </Sortable.Handle>
+        {density !== 'minimal' && dragHandle}
       </View>
       <View style={styles.controls}>
         <View style={density === 'minimal' ? styles.fullWidthStepper : styles.stepper}>
@@ -86,6 +89,7 @@ export function EditableStopCard({ planId, stop, stopName, index, isLast }: Prop
             label={t('editor.stopOptions', labelValues)}
             onPress={() => setIsMenuOpen(true)}
           />
+          {density === 'minimal' && dragHandle}
         </View>
       </View>
       {isNoteShown && (
@@ -115,7 +119,7 @@ export function EditableStopCard({ planId, stop, stopName, index, isLast }: Prop
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center' },
   summary: { flex: 1, justifyContent: 'center', padding: spacing.sm, paddingRight: 0 },
-  handle: { width: MIN_TOUCH_SIZE, height: 56, alignItems: 'center', justifyContent: 'center' },
+  handle: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
   controls: {
     flexDirection: 'row',
     flexWrap: 'wrap',
