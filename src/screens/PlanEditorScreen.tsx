@@ -6,6 +6,7 @@ import { BestOrderSheet } from '../features/plans/editor/BestOrderSheet';
 import { EditorBody } from '../features/plans/editor/EditorBody';
 import { LeaveGuard } from '../features/plans/editor/LeaveGuard';
 import { useSaveDraft } from '../features/plans/editor/useSaveDraft';
+import { formatPlanTitle } from '../features/plans/formatPlanTitle';
 import { MissingPlanView } from '../features/plans/MissingPlanView';
 import { usePlanEdits } from '../features/plans/usePlanEdits';
 import { usePlanMenuItems } from '../features/plans/usePlanMenuItems';
@@ -109,11 +110,5 @@ function EditorMenuSheet({ plan, onClose }: { plan: Plan; onClose: () => void })
   const navigation = useRootNavigation();
   const exportItems = useExportMenuItems(plan);
   const planItems = usePlanMenuItems(plan, () => openTab(navigation, { screen: 'Plans' }));
-  return (
-    <MenuSheet
-      title={plan.title.trim() || t('plans.defaultTitle')}
-      items={[...exportItems, ...planItems]}
-      onClose={onClose}
-    />
-  );
+  return <MenuSheet title={formatPlanTitle(plan.title, t)} items={[...exportItems, ...planItems]} onClose={onClose} />;
 }

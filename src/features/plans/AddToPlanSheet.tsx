@@ -9,6 +9,7 @@ import type { Plan } from '../../lib/plan/schema';
 import { sortPlansByUpdate } from '../../lib/plan/sortPlans';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { type MenuItem, MenuSheet } from '../../ui/MenuSheet';
+import { formatPlanTitle } from './formatPlanTitle';
 import { useCreatePlan } from './useCreatePlan';
 
 type Props = { place: Place; onClose: () => void };
@@ -22,7 +23,6 @@ export function AddToPlanSheet({ place, onClose }: Props): ReactElement {
   const plansById = useAppStore('plans', (state) => state.plansById);
   const draftsById = useAppStore('drafts', (state) => state.draftsById);
   const createNewPlan = useCreatePlan();
-  const getTitle = (plan: Plan): string => plan.title.trim() || t('plans.defaultTitle');
 
   async function addToPlan(plan: Plan): Promise<void> {
     const { showToast } = stores.toasts.getState();
@@ -36,7 +36,7 @@ export function AddToPlanSheet({ place, onClose }: Props): ReactElement {
     }
     showToast({
       messageKey: 'plans.addedTo',
-      values: { title: getTitle(plan) },
+      values: { title: formatPlanTitle(plan.title, t) },
       action: { labelKey: 'plans.open', onPress: () => navigation.push('PlanEditor', { planId: plan.id }) },
       groupKey: 'add-to-plan',
     });
@@ -53,7 +53,7 @@ export function AddToPlanSheet({ place, onClose }: Props): ReactElement {
   }
 
   const planItems = sortPlansByUpdate({ ...plansById, ...draftsById }).map((plan): MenuItem => ({
-    label: getTitle(plan),
+    label: formatPlanTitle(plan.title, t),
     description: describePlan(plan),
     icon: 'route',
     isDisabled: isPlanFull(plan),

@@ -11,6 +11,7 @@ import { ContentCard } from '../../ui/ContentCard';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { useRowDensity } from '../common/useRowDensity';
+import { formatPlanTitle } from './formatPlanTitle';
 
 /** Offers each unsaved draft, such as one recovered after a process kill. */
 export function DraftList(): ReactElement | null {
@@ -32,13 +33,13 @@ function DraftCard({ planId }: { planId: string }): ReactElement {
   const { t } = useLocalization();
   const navigation = useRootNavigation();
   const hasIcon = useRowDensity() !== 'minimal';
-  const title = useAppStore('drafts', (state) => state.draftsById[planId]?.title.trim());
+  const title = useAppStore('drafts', (state) => state.draftsById[planId]?.title ?? '');
   return (
     <ContentCard>
       <ListRow
         icon={hasIcon ? 'edit-note' : undefined}
         label={t('plans.continueDraft')}
-        description={`${title || t('plans.defaultTitle')} · ${t('plans.unsaved')}`}
+        description={`${formatPlanTitle(title, t)} · ${t('plans.unsaved')}`}
         trailing={<Icon name="chevron-right" />}
         onPress={() => navigation.navigate('PlanEditor', { planId })}
       />

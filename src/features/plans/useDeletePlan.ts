@@ -1,6 +1,7 @@
 import { useStores } from '../../hooks/useAppStore';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import type { Plan } from '../../lib/plan/schema';
+import { formatPlanTitle } from './formatPlanTitle';
 
 type DeletedRecords = { savedPlan?: Plan; draft?: Plan; title: string };
 
@@ -24,7 +25,8 @@ export function useDeletePlan(): (planId: string) => Promise<boolean> {
   return async (planId) => {
     const savedPlan = plans.getState().plansById[planId];
     const draft = drafts.getState().draftsById[planId];
-    if (!savedPlan && !draft) return true;
+    const plan = savedPlan ?? draft;
+    if (!plan) return true;
     try {
       if (savedPlan) await plans.getState().deletePlan(planId);
     } catch {
@@ -32,7 +34,7 @@ export function useDeletePlan(): (planId: string) => Promise<boolean> {
       return false;
     }
     drafts.getState().discardDraft(planId);
-    const title = (savedPlan ?? draft)?.title.trim() || t('plans.defaultTitle');
+    const title = formatPlanTitle(plan.title, t);
     showToast({
       messageKey: 'plans.deleted',
       values: { title },

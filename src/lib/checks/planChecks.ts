@@ -43,7 +43,7 @@ export function findPlanChecks(plan: PlanContent, guideIndex: GuideIndex): PlanC
 }
 
 /** Returns false for a holiday or market, which inform about the day and report no fault in the plan. */
-export function isWarning(check: PlanCheck): boolean {
+function isWarning(check: PlanCheck): boolean {
   return check.kind !== 'publicHoliday' && check.kind !== 'market';
 }
 

@@ -57,6 +57,6 @@ export function refreshSnapshot(stop: PlanStop, guideIndex: GuideIndex): PlanSto
   return place ? { ...stop, placeSnapshot: createPlaceSnapshot(place) } : stop;
 }
 
-export function createPlaceSnapshot({ name, lat, lon, isBoatOnly }: Place): PlaceSnapshot {
+function createPlaceSnapshot({ name, lat, lon, isBoatOnly }: Place): PlaceSnapshot {
   return isBoatOnly ? { name, lat, lon, isBoatOnly } : { name, lat, lon };
 }

@@ -17,7 +17,7 @@ const placeSnapshotSchema = v.object({
   isBoatOnly: v.optional(v.boolean()),
 });
 
-export const planStopSchema = v.object({
+const planStopSchema = v.object({
   id: v.string(),
   ...itineraryStopSchema.entries,
   note: v.string(),
