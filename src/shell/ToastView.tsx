@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
   toast: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'flex-end',
     columnGap: spacing.md,
