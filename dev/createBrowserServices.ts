@@ -25,10 +25,15 @@ declare global {
   }
 }
 
+/** As on a phone, a multiline input grows with its text and a switch keeps its thumb's colour when on. */
+const PHONE_STYLES = `
+  textarea { field-sizing: content }
+  div:has(+ input[role=switch]) { background-color: white !important }
+`;
+
 /** Returns fakes for the three hosts and for the modules that a browser lacks. Plans are kept in localStorage. */
 export function createBrowserServices(conditions: ConditionsStore): Services {
-  // A multiline input grows with its text on a phone.
-  document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');
+  document.head.insertAdjacentHTML('beforeend', `<style>${PHONE_STYLES}</style>`);
   // The first listener runs before any component reads the same dimensions object.
   Dimensions.addEventListener('change', (dimensions) => {
     dimensions.window.fontScale = window.fontScale ?? 1;
