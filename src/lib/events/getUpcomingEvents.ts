@@ -1,9 +1,11 @@
 import type { Event } from '../guide/schema';
+import { getBodrumDate } from '../time/bodrumTime';
 import type { CalendarDate } from '../time/calendarDate';
 import { findNextEventDate } from './eventDates';
 
-/** Returns the events that take place on or after `today`, in date order. A weekly event appears once. */
-export function getUpcomingEvents(events: readonly Event[], today: CalendarDate): Event[] {
+/** Returns the events on or after Bodrum's date at `now`, in date order. A weekly event appears once. */
+export function getUpcomingEvents(events: readonly Event[], now: Date): Event[] {
+  const today = getBodrumDate(now);
   return events
     .flatMap((event) => {
       const nextDate = findNextEventDate(event, today);

@@ -2,13 +2,12 @@ import { getUpcomingEvents } from '../../../src/lib/events/getUpcomingEvents';
 import { groupEventsByDate } from '../../../src/lib/events/groupEventsByDate';
 import { sortUndatedEvents } from '../../../src/lib/events/sortUndatedEvents';
 import type { Event } from '../../../src/lib/guide/schema';
-import { getBodrumDate } from '../../../src/lib/time/bodrumTime';
 import { createFixtureEvent, createFixtureMarket } from '../../support/fixtureEvents';
 
 const THURSDAY = '2027-07-01';
 
 function getUpcomingIds(events: Event[], now = `${THURSDAY}T09:00:00Z`) {
-  return getUpcomingEvents(events, getBodrumDate(new Date(now))).map((event) => event.id);
+  return getUpcomingEvents(events, new Date(now)).map((event) => event.id);
 }
 
 describe('getUpcomingEvents', () => {
