@@ -25,7 +25,7 @@ description:
     一家有31间客房的精品酒店，位于屈迪尔半岛，与亚勒卡瓦克镇中心隔湾相望。Çiğdem Seferoğlu 主理的 Hodan 餐厅入选米其林指南，在这里面海露天供应鱼和蔬菜料理。
 sourceIds: [bodrum-otel-register, michelin-hodan, bodrum-otel-listings]
 lastChecked: 2027-01-11
-pictures: [hotel-boutique-courtyard]
+pictures: [hotel-balcony]
 defaultVisitMinutes: 60
 phone: '+90 252 385 37 65'
 website: https://www.avantgardecollection.com/refined-yalikavak-hotel-bodrum/

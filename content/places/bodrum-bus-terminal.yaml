@@ -11,7 +11,7 @@ name:
   tr: Bodrum Otogarı
   ru: Междугородний автовокзал Бодрума
   zh-Hans: 博德鲁姆长途汽车站
-aliases: [Otogar]
+aliases: [Otogar, Bus station, Coach station, Busbahnhof, 汽车站]
 description:
   en: >-
     Long-distance coaches use this terminal at the Torba junction, outside Bodrum town. Most peninsula minibuses leave from the central minibus station (Merkez Garaj) instead. Local buses link the two.
