@@ -11,7 +11,7 @@ import type { Marker } from '../../lib/map/markers';
 import { useTheme } from '../../theme/ThemeProvider';
 import { AppText } from '../../ui/AppText';
 import { CHIP_ROW_HEIGHT } from './mapLayout';
-import { CLUSTER_SIZE, getMarkerCenter } from './MarkerShapes';
+import { getMarkerCircle } from './MarkerShapes';
 
 const DOT_SIZE = 5;
 /** Extra width on the free sides of a label, so that a name with wide letters stays on one line. */
@@ -39,8 +39,7 @@ export function AreaLabels({ markers, selectedPlaceId, viewport, bottomInset }: 
     const layoutViewport = { origin: { x: 0, y: 0 }, metersPerPoint, width, height };
     return layoutLabels(
       areas.map((area) => ({ text: localize(area.name), point: toViewportPoint(area, layoutViewport) })),
-      markers.map((marker) => getMarkerCenter(marker, selectedPlaceId, layoutViewport)),
-      CLUSTER_SIZE,
+      markers.map((marker) => getMarkerCircle(marker, selectedPlaceId, layoutViewport)),
     );
   }, [areas, localize, markers, selectedPlaceId, metersPerPoint, width, height]);
 

@@ -8,13 +8,14 @@ import { getViewportBounds } from '../../lib/map/bounds';
 import { getCameraViewport, type ScaleRange } from '../../lib/map/camera';
 import { anchorSelectedPin, clusterPins, getClusterScale } from '../../lib/map/markers';
 import type { PinMapProps } from '../../services/mapView';
+import { applyOpacity } from '../../theme/palettes';
 import { useTheme } from '../../theme/ThemeProvider';
 import { fontFamilies, MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { AreaLabels } from './AreaLabels';
 import { CoastlineLayer } from './CoastlineLayer';
 import { MarkerButton } from './MarkerButton';
-import { getMarkerCenter } from './MarkerShapes';
+import { getMarkerCircle } from './MarkerShapes';
 import { useGestureCamera } from './useGestureCamera';
 import { useMapSize } from './useMapSize';
 
@@ -67,7 +68,7 @@ export function CoastlineMap({
           bottomInset={bottomInset + CREDIT_HEIGHT}
         />
         {markers.map((marker) => {
-          const point = getMarkerCenter(marker, selectedPlaceId, viewport);
+          const point = getMarkerCircle(marker, selectedPlaceId, viewport);
           if (!isNearViewport(point, size)) return null;
           const isSelected = marker.anchor.id === selectedPlaceId;
           return (
@@ -86,7 +87,10 @@ export function CoastlineMap({
           variant="label"
           color="textSecondary"
           allowFontScaling={false}
-          style={[styles.credit, { bottom: bottomInset + spacing.xs, backgroundColor: colors.sea }]}
+          style={[
+            styles.credit,
+            { bottom: bottomInset + spacing.xs, backgroundColor: applyOpacity(colors.surface, 0.8) },
+          ]}
         >
           {t('common.mapCredit')}
         </AppText>

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { type Point, toViewportPoint, type Viewport } from '../../lib/geo/projection';
+import { toViewportPoint, type Viewport } from '../../lib/geo/projection';
 import type { Category } from '../../lib/guide/schema';
+import type { Circle as ViewportCircle } from '../../lib/map/layoutLabels';
 import { getCategoryShares, type Marker, type Pin } from '../../lib/map/markers';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radii, spacing } from '../../theme/tokens';
@@ -11,7 +12,7 @@ import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { CATEGORY_ICONS } from '../common/icons';
 
-export const CLUSTER_SIZE = 36;
+const CLUSTER_SIZE = 36;
 
 const RING_RADIUS = 15.25;
 const RING_WIDTH = 3.5;
@@ -20,10 +21,15 @@ const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 /** From the centre of the selected marker down to its tip. */
 const SELECTED_MARKER_OFFSET = 28;
 
-/** The selected marker is drawn above its place, and any other marker on it. */
-export function getMarkerCenter({ anchor }: Marker, selectedPlaceId: string | undefined, viewport: Viewport): Point {
+/** Returns the circle that the marker occupies. The selected one is larger, and above its place. */
+export function getMarkerCircle(
+  { anchor }: Marker,
+  selectedPlaceId: string | undefined,
+  viewport: Viewport,
+): ViewportCircle {
   const { x, y } = toViewportPoint(anchor, viewport);
-  return { x, y: anchor.id === selectedPlaceId ? y - SELECTED_MARKER_OFFSET : y };
+  if (anchor.id !== selectedPlaceId) return { x, y, radius: CLUSTER_SIZE / 2 };
+  return { x, y: y - SELECTED_MARKER_OFFSET, radius: SELECTED_MARKER_OFFSET };
 }
 
 export function PinShape({ category }: { category: Category }): ReactElement {

@@ -5,7 +5,7 @@ export type LabelRequest = { text: string; point: Point };
 
 /** `x` and `y` are the top left corner. */
 type Rectangle = Size & Point;
-type Circle = Point & { radius: number };
+export type Circle = Point & { radius: number };
 
 export type LabelLayout = Rectangle & {
   text: string;
@@ -29,12 +29,8 @@ const WIDE_CHARACTER_PATTERN = /[\u2e80-\u9fff]/;
  * point. Earlier requests have priority. A label is omitted when its anchor has no free side or already has a label.
  * All values are in points.
  */
-export function layoutLabels(
-  requests: readonly LabelRequest[],
-  markerCenters: readonly Point[],
-  markerSize: number,
-): LabelLayout[] {
-  const circles: Circle[] = markerCenters.map((center) => ({ ...center, radius: markerSize / 2 }));
+export function layoutLabels(requests: readonly LabelRequest[], markers: readonly Circle[]): LabelLayout[] {
+  const circles = [...markers];
   const labelledAnchors = new Set<Circle>();
   const labels: LabelLayout[] = [];
 
