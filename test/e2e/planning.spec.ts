@@ -48,7 +48,8 @@ test('check 4: stop 3 dragged to position 1 by touch stays there after a restart
 test('check 9: a plan swiped away by touch returns with Undo', async ({ page }) => {
   await openApp(page, { plans: [plan] });
   await selectTab(page, 'Plans');
-  await dragByTouch(page, findControl(page, /^Our day out/), { x: -180, y: 0 });
+  // The finger rests before it lifts, because Chromium sends no click for a tap that follows a fling.
+  await dragByTouch(page, findControl(page, /^Our day out/), { x: -180, y: 0 }, 200);
   await expect(page.getByText('No plans yet')).toBeVisible();
   await tapControl(page, 'Undo');
   await expect(findControl(page, /^Our day out/)).toBeVisible();
