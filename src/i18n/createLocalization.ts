@@ -12,7 +12,7 @@ import { type LocalizedText, localizeText } from '../lib/text/localizedText';
 import { type CalendarDate, toLocalNoon } from '../lib/time/calendarDate';
 import { catalogues, type MessageKey } from './catalogues';
 
-export type DateStyle = keyof typeof catalogues.en.dateFormats;
+type DateStyle = keyof typeof catalogues.en.dateFormats;
 
 export type Localization = {
   language: Language;

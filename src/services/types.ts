@@ -31,7 +31,7 @@ export type UrlOpener = {
   openUrl: (url: string) => Promise<void>;
 };
 
-export type SharedFile = { fileName: string; content: string; mimeType: string; uniformTypeIdentifier: string };
+type SharedFile = { fileName: string; content: string; mimeType: string; uniformTypeIdentifier: string };
 
 export type ShareSheet = {
   shareText: (title: string, text: string) => Promise<void>;

@@ -6,7 +6,7 @@ import { usePlaceSearch } from '../../hooks/usePlaceSearch';
 import { type Coordinates, getDistanceMeters } from '../../lib/geo/coordinates';
 import type { Category, Place } from '../../lib/guide/schema';
 
-export type StopCandidate = { place: Place; distanceMeters: number };
+type StopCandidate = { place: Place; distanceMeters: number };
 
 export type CandidateRow = StopCandidate | { headingKey: 'common.favourites' | 'addStop.nearest' };
 

@@ -17,7 +17,7 @@ const CONDITION_ICONS: Record<WeatherCondition, { day: IconName; night?: IconNam
   thunderstorm: { day: 'thunderstorm' },
 };
 
-export type WeatherMetric = { label: string; value: string };
+type WeatherMetric = { label: string; value: string };
 
 /** `headline` is the temperature and the condition, and is empty when both are unknown. */
 export type WeatherDescription = { icon: IconName; headline: string; metrics: WeatherMetric[] };

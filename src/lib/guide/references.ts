@@ -6,7 +6,7 @@ export type CollectionName = keyof Guide;
 export type GuideEntries = Record<CollectionName, readonly { id: string }[]>;
 
 /** The location of a value, such as `['places', 3, 'guidance', 0, 'sourceIds', 1]`. */
-export type GuidePath = [collection: CollectionName, entryIndex: number, ...fieldPath: (string | number)[]];
+type GuidePath = [collection: CollectionName, entryIndex: number, ...fieldPath: (string | number)[]];
 
 export type GuideReference = { path: GuidePath; targetCollection: CollectionName; targetId: string };
 export type GuideReferenceError = { path: GuidePath; message: string };

@@ -117,7 +117,7 @@ const openingPeriodSchema = v.strictObject({
 });
 
 /** A day that matches neither `closedWeekdays` nor a period has unknown hours. */
-export const openingHoursSchema = v.strictObject({
+const openingHoursSchema = v.strictObject({
   sourceId: idSchema,
   closedWeekdays: v.optional(v.array(weekdaySchema)),
   periods: v.optional(v.array(openingPeriodSchema)),
@@ -185,7 +185,7 @@ export const undatedEventSchema = v.strictObject({
   sourceIds: requiredSourceIdsSchema,
 });
 
-export const PRACTICAL_SECTIONS = ['emergency', 'transport', 'seasons'] as const;
+const PRACTICAL_SECTIONS = ['emergency', 'transport', 'seasons'] as const;
 
 export const practicalTopicSchema = v.strictObject({
   id: idSchema,

@@ -1,4 +1,4 @@
-export type StreamOptions = { signal: AbortSignal; onChunk: (chunk: Uint8Array) => void };
+type StreamOptions = { signal: AbortSignal; onChunk: (chunk: Uint8Array) => void };
 
 /** The media storage. Size limits and timeouts are enforced by the caller, through `StreamOptions`. */
 export type GuideClient = {
