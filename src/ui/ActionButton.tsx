@@ -46,7 +46,12 @@ export function ActionButton({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={onPress}
-      style={[styles.button, background && [styles.withBackground, { backgroundColor: colors[background] }], style]}
+      style={[
+        styles.button,
+        background && [styles.withBackground, { backgroundColor: colors[background] }],
+        isBusy && styles.busy,
+        style,
+      ]}
     >
       {isBusy ? (
         <ActivityIndicator color={colors[foreground]} />
@@ -70,5 +75,7 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
   },
   withBackground: { minHeight: 52, paddingHorizontal: spacing.lg, borderRadius: radii.md },
+  // A busy button is disabled, but its label still has to be read.
+  busy: { opacity: 1 },
   label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -143,3 +143,9 @@ describe('times', () => {
     expect(screen.getByLabelText('Stop 2, arrive 10:50')).toBeOnTheScreen();
   });
 });
+
+test('the start areas are listed by name', async () => {
+  await launchEditor();
+  await pressControl(/^Start area:/);
+  expect(screen.getAllByRole('radio').map((option) => option.props.accessibilityLabel)).toEqual(['Bitez', 'Bodrum']);
+});

@@ -4,6 +4,7 @@ import { useLocalization } from '../../i18n/LocalizationProvider';
 import type { Area } from '../../lib/guide/schema';
 import { OptionSheet } from '../../ui/OptionSheet';
 import { ToggleChip } from '../../ui/ToggleChip';
+import { useAreaOptions } from './useAreaOptions';
 
 type Props = {
   title: string;
@@ -14,12 +15,9 @@ type Props = {
 };
 
 export function AreaFilterChip({ title, areas, areaId, onChange }: Props): ReactElement {
-  const { t, localize } = useLocalization();
+  const { t } = useLocalization();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const options = [
-    { value: undefined, label: t('common.allAreas') },
-    ...areas.map((area) => ({ value: area.id, label: localize(area.name) })),
-  ];
+  const options = [{ value: undefined, label: t('common.allAreas') }, ...useAreaOptions(areas)];
   const label = options.find((option) => option.value === areaId)?.label ?? title;
   return (
     <>

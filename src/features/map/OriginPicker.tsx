@@ -9,6 +9,7 @@ import { Icon } from '../../ui/Icon';
 import { type Option, OptionSheet } from '../../ui/OptionSheet';
 import { TouchTarget } from '../../ui/TouchTarget';
 import { useAreaName } from '../common/useAreaName';
+import { useAreaOptions } from '../common/useAreaOptions';
 import type { DistanceOrigin } from './useDistanceOrigin';
 
 /** The panel has half the screen, and most of that belongs to the list. */
@@ -16,13 +17,13 @@ const MAX_FONT_SCALE = 1.4;
 
 /** Names the point that the list is sorted from, and offers the user's position and the areas. */
 export function OriginPicker({ origin }: { origin: DistanceOrigin }): ReactElement {
-  const { t, localize } = useLocalization();
-  const { guide } = useGuideIndex();
+  const { t } = useLocalization();
+  const areaOptions = useAreaOptions(useGuideIndex().guide.areas);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const originName = useAreaName(origin.areaId) ?? t('map.location.mine');
   const options: Option<string | undefined>[] = [
     { value: undefined, label: t('map.location.mine'), icon: 'my-location' },
-    ...guide.areas.map((area) => ({ value: area.id, label: localize(area.name), icon: 'place' as const })),
+    ...areaOptions.map((option) => ({ ...option, icon: 'place' as const })),
   ];
   return (
     <>

@@ -5,7 +5,6 @@ import { useLocalization } from '../../i18n/LocalizationProvider';
 import type { Place } from '../../lib/guide/schema';
 import { findListedFacilityTypes } from '../../lib/places/facilities';
 import { findAreasWithPlaces, type PlaceFilters, toggleFacilityFilter } from '../../lib/places/filterPlaces';
-import { sortByName } from '../../lib/places/sortByName';
 import { ChipRow } from '../../ui/ChipRow';
 import { ContentCard } from '../../ui/ContentCard';
 import { SwitchRow } from '../../ui/SwitchRow';
@@ -21,12 +20,9 @@ type Props = {
 };
 
 export function PlaceFilterBar({ places, filters, onChange }: Props): ReactElement {
-  const { t, language } = useLocalization();
+  const { t } = useLocalization();
   const { guide } = useGuideIndex();
-  const areas = useMemo(
-    () => sortByName(findAreasWithPlaces(guide.areas, places), language),
-    [guide, places, language],
-  );
+  const areas = useMemo(() => findAreasWithPlaces(guide.areas, places), [guide, places]);
   const facilityTypes = useMemo(() => findListedFacilityTypes(places), [places]);
   return (
     <>

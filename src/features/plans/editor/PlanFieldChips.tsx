@@ -12,6 +12,7 @@ import { OptionSheet } from '../../../ui/OptionSheet';
 import { ToggleChip } from '../../../ui/ToggleChip';
 import { MODE_ICONS } from '../../common/icons';
 import { useAreaName } from '../../common/useAreaName';
+import { useAreaOptions } from '../../common/useAreaOptions';
 import { usePlanEdits } from '../usePlanEdits';
 import { DateTimeSheet } from './DateTimeSheet';
 
@@ -23,8 +24,8 @@ type Props = { planId: string; plan: PlanContent };
 
 /** The plan's date, times, mode and start area. Each chip opens its picker. */
 export function PlanFieldChips({ planId, plan }: Props): ReactElement {
-  const { t, localize, formatDate } = useLocalization();
-  const { areas } = useGuideIndex().guide;
+  const { t, formatDate } = useLocalization();
+  const areaOptions = useAreaOptions(useGuideIndex().guide.areas);
   const today = useBodrumDate();
   const areaName = useAreaName(plan.startAreaId);
   const { editPlan } = usePlanEdits(planId);
@@ -95,7 +96,7 @@ export function PlanFieldChips({ planId, plan }: Props): ReactElement {
       {openField === 'startArea' && (
         <OptionSheet
           {...getSheetProps('startArea')}
-          options={areas.map((area) => ({ value: area.id, label: localize(area.name) }))}
+          options={areaOptions}
           selectedValue={plan.startAreaId}
           onSelect={(startAreaId) => setFields({ startAreaId })}
         />
