@@ -9,6 +9,8 @@ if (!executablePath) throw new Error('Chromium was not found: put "chromium" on 
 
 export default defineConfig({
   fullyParallel: true,
+  // A busy CI machine can delay a touch gesture. The report still marks a retried test as flaky.
+  retries: process.env.CI ? 1 : 0,
   timeout: 300_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
