@@ -1,9 +1,9 @@
 import { Fragment, type ReactElement } from 'react';
 
-import { DividedCard } from '../features/settings/DividedCard';
 import { PRIVACY_SECTIONS } from '../features/settings/privacySections';
 import { TopicRow } from '../features/settings/TopicRow';
 import { useLocalization } from '../i18n/LocalizationProvider';
+import { DividedCard } from '../ui/DividedCard';
 import { NoticeBanner } from '../ui/NoticeBanner';
 import { ScreenLayout } from '../ui/ScreenLayout';
 import { ScreenScrollView } from '../ui/ScreenScrollView';

@@ -4,25 +4,25 @@ import { StyleSheet, View } from 'react-native';
 import { useGuideIndex } from '../../hooks/useGuideIndex';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import type { LegEndpoint } from '../../lib/plan/legs';
-import { resolveStopPlace } from '../../lib/plan/stopPlace';
 import { radii } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { GuidePicture } from './GuidePicture';
 import { useRowDensity } from './useRowDensity';
+import { useStopName } from './useStopName';
 
 type Props = PropsWithChildren<{ stop: LegEndpoint; isThumbnailHidden?: boolean }>;
 
 /** A stop's thumbnail and name, marked when the guide no longer lists its place. The children follow the name. */
 export function StopSummary({ stop, isThumbnailHidden = false, children }: Props): ReactElement {
-  const { t, localize } = useLocalization();
-  const guideIndex = useGuideIndex();
-  const place = guideIndex.placesById.get(stop.placeId);
+  const { t } = useLocalization();
+  const getStopName = useStopName();
+  const place = useGuideIndex().placesById.get(stop.placeId);
   const hasThumbnail = useRowDensity() !== 'minimal' && !isThumbnailHidden;
   return (
     <View style={styles.row}>
       {hasThumbnail && <GuidePicture photos={place?.photos} size="thumbnail" style={styles.thumbnail} />}
       <View style={styles.text}>
-        <AppText variant="bodyStrong">{localize(resolveStopPlace(stop, guideIndex).name)}</AppText>
+        <AppText variant="bodyStrong">{getStopName(stop)}</AppText>
         {!place && (
           <AppText variant="captionStrong" color="warning">
             {t('common.noLongerListed')}

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import type { Place } from '../../lib/guide/schema';
-import { sortByDistance } from '../../lib/map/sortByDistance';
+import { sortByDistance } from '../../lib/places/sortByDistance';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { useTheme } from '../../theme/ThemeProvider';
 import { contentColumn, spacing } from '../../theme/tokens';
@@ -38,7 +38,7 @@ export function PlacePanel({ status, selection, origin }: Props): ReactElement {
   const isListOpen = openLists[listName];
   const listedPlaces = isClusterSelected ? selectedPlaces : places;
   const sortedPlaces = useMemo(
-    () => sortByDistance(listedPlaces, origin.coordinates),
+    () => sortByDistance(listedPlaces, origin.coordinates).map(({ place }) => place),
     [listedPlaces, origin.coordinates],
   );
   const hasList = isListOpen || isClusterSelected || places.length === 0;

@@ -8,12 +8,12 @@ import type { Place } from '../../lib/guide/schema';
 import { createPhoneUrl, getWebsiteHost } from '../../lib/places/placeDetails';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
+import { DividedCard } from '../../ui/DividedCard';
 import { Icon, type IconName } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { ChangeWarning } from '../common/ChangeWarning';
 import { SourceLink } from '../common/SourceLink';
-import { DividedCard } from './DividedCard';
 
 /** Hours, price and contact details, with the warning that they may have changed. */
 export function VisitSection({ place }: { place: Place }): ReactElement {

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { useGuideIndex } from '../../hooks/useGuideIndex';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import type { Plan } from '../../lib/plan/schema';
-import { resolveStopPlace } from '../../lib/plan/stopPlace';
 import { computeTimeline } from '../../lib/plan/timeline';
 import { formatTimelineRange } from '../../lib/time/clockTime';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
@@ -17,19 +16,21 @@ import { MenuSheet } from '../../ui/MenuSheet';
 import { TouchTarget } from '../../ui/TouchTarget';
 import { GuidePicture } from '../common/GuidePicture';
 import { MODE_ICONS } from '../common/icons';
+import { useStopName } from '../common/useStopName';
 import { usePlanMenuItems } from './usePlanMenuItems';
 
 const PREVIEW_STOP_COUNT = 4;
 
 export function PlanCard({ plan }: { plan: Plan }): ReactElement {
-  const { t, localize, formatDate } = useLocalization();
+  const { t, formatDate } = useLocalization();
   const navigation = useRootNavigation();
   const guideIndex = useGuideIndex();
+  const getStopName = useStopName();
   const menuItems = usePlanMenuItems(plan);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { startMinutes, endMinutes } = computeTimeline(plan);
   const previewStops = plan.stops.slice(0, PREVIEW_STOP_COUNT);
-  const stopNames = previewStops.map((stop) => localize(resolveStopPlace(stop, guideIndex).name));
+  const stopNames = previewStops.map(getStopName);
   if (plan.stops.length > PREVIEW_STOP_COUNT) stopNames.push('…');
 
   return (

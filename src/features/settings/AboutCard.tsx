@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
+import { DividedCard } from '../../ui/DividedCard';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
-import { DividedCard } from './DividedCard';
 
 export function AboutCard(): ReactElement {
   const { t } = useLocalization();

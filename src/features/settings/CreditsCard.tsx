@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useLocalization } from '../../i18n/LocalizationProvider';
+import { DividedCard } from '../../ui/DividedCard';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import type { Credit } from './credits';
-import { DividedCard } from './DividedCard';
 
 export function CreditsCard({ credits }: { credits: readonly Credit[] }): ReactElement {
   const { t } = useLocalization();

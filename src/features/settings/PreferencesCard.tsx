@@ -4,11 +4,11 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { LANGUAGE_NAMES } from '../../i18n/languageNames';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import { type Appearance, APPEARANCES } from '../../lib/settings/schema';
+import { DividedCard } from '../../ui/DividedCard';
 import { Icon, type IconName } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { OptionSheet } from '../../ui/OptionSheet';
 import { LanguageSheet } from '../common/LanguageSheet';
-import { DividedCard } from './DividedCard';
 
 const APPEARANCE_ICONS: Record<Appearance, IconName> = { system: 'contrast', light: 'light-mode', dark: 'dark-mode' };
 

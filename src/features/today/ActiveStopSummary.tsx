@@ -14,7 +14,7 @@ import { GuidePicture } from '../common/GuidePicture';
 import { MODE_ICONS } from '../common/icons';
 import { useAreaName } from '../common/useAreaName';
 import { useRowDensity } from '../common/useRowDensity';
-import { useStopName } from './useStopName';
+import { useStopName } from '../common/useStopName';
 
 const PHASE_MESSAGE_KEYS = {
   beforeStart: 'today.firstStop',

@@ -12,7 +12,7 @@ import { radii, spacing } from '../../theme/tokens';
 import { ActionButton } from '../../ui/ActionButton';
 import { IconLabel } from '../../ui/IconLabel';
 import { describeCheck } from '../common/describeCheck';
-import { useStopName } from './useStopName';
+import { useStopName } from '../common/useStopName';
 
 /** The total delay, the warnings that it causes, and Undo for the latest delay. Nothing while the day is on time. */
 export function DelayNotice({ day }: { day: PlanDay }): ReactElement | null {

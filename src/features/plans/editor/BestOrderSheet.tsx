@@ -5,8 +5,7 @@ import { useGuideIndex } from '../../../hooks/useGuideIndex';
 import { useLocalization } from '../../../i18n/LocalizationProvider';
 import { findNewWarnings } from '../../../lib/checks/planChecks';
 import { findBestOrder } from '../../../lib/plan/bestOrder';
-import type { Plan, PlanStop } from '../../../lib/plan/schema';
-import { resolveStopPlace } from '../../../lib/plan/stopPlace';
+import type { Plan } from '../../../lib/plan/schema';
 import { spacing } from '../../../theme/tokens';
 import { ActionButton } from '../../../ui/ActionButton';
 import { AppText } from '../../../ui/AppText';
@@ -15,6 +14,7 @@ import { NoticeBanner } from '../../../ui/NoticeBanner';
 import { SwitchRow } from '../../../ui/SwitchRow';
 import { describeCheck } from '../../common/describeCheck';
 import { StopNumber } from '../../common/StopNumber';
+import { useStopName } from '../../common/useStopName';
 import { usePlanEdits } from '../usePlanEdits';
 
 type Props = { plan: Plan; onClose: () => void };
@@ -22,7 +22,7 @@ type Props = { plan: Plan; onClose: () => void };
 /** Previews the order with least travel, with its saving and new warnings, and applies it on request. */
 export function BestOrderSheet({ plan, onClose }: Props): ReactElement {
   const localization = useLocalization();
-  const { t, localize, formatDuration } = localization;
+  const { t, formatDuration } = localization;
   const guideIndex = useGuideIndex();
   const { editPlanWithUndo } = usePlanEdits(plan.id);
   const [keepLastStop, setKeepLastStop] = useState(false);
@@ -30,7 +30,7 @@ export function BestOrderSheet({ plan, onClose }: Props): ReactElement {
     () => findBestOrder(plan, guideIndex, { keepLastStop }),
     [plan, guideIndex, keepLastStop],
   );
-  const getStopName = (stop: PlanStop): string => localize(resolveStopPlace(stop, guideIndex).name);
+  const getStopName = useStopName();
 
   const warnings = findNewWarnings(plan, orderedPlan, guideIndex).map((warning) => {
     const description = describeCheck(warning, localization);

@@ -2,17 +2,16 @@ import isEqual from 'fast-deep-equal';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useGuideIndex } from '../../../hooks/useGuideIndex';
 import { useLocalization } from '../../../i18n/LocalizationProvider';
 import type { PlanCheck } from '../../../lib/checks/planChecks';
 import type { TravelMode } from '../../../lib/guide/schema';
 import type { PlanStop } from '../../../lib/plan/schema';
-import { resolveStopPlace } from '../../../lib/plan/stopPlace';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { radii, spacing } from '../../../theme/tokens';
 import { NoticeBanner } from '../../../ui/NoticeBanner';
 import { describeCheck } from '../../common/describeCheck';
 import { TimelineRow } from '../../common/TimelineRow';
+import { useStopName } from '../../common/useStopName';
 import { EditableStopCard } from './EditableStopCard';
 import { LegButton } from './LegButton';
 import { SunsetRow } from './SunsetRow';
@@ -44,7 +43,8 @@ export const EditorStopRow = memo(function EditorStopRow({
 }: EditorStopRowProps): ReactElement {
   const { colors } = useTheme();
   const localization = useLocalization();
-  const stopName = localization.localize(resolveStopPlace(stop, useGuideIndex()).name);
+  const getStopName = useStopName();
+  const stopName = getStopName(stop);
   return (
     <View style={[styles.row, { backgroundColor: colors.background }]}>
       {index > 0 && (
