@@ -58,3 +58,11 @@ test('a double tap on "Use this plan" starts one draft', async () => {
   await doubleTap('Use this plan');
   expect([...app.storedItems.keys()].filter((key) => key.startsWith('draft:'))).toHaveLength(1);
 });
+
+test('a double tap on a stop opens its place once', async () => {
+  await launchItineraryList();
+  await pressControl(/^Town walk/);
+  await doubleTap(/Mausoleum/);
+  await pressControl('Back');
+  expect(screen.getByRole('button', { name: 'Use this plan' })).toBeOnTheScreen();
+});

@@ -5,7 +5,6 @@ import { useGuideIndex } from '../../hooks/useGuideIndex';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import type { PlanContent, PlanStop } from '../../lib/plan/schema';
 import { computeTimeline } from '../../lib/plan/timeline';
-import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { ContentCard } from '../../ui/ContentCard';
@@ -14,6 +13,7 @@ import { DepartureRow } from './DepartureRow';
 import { LegRow } from './LegRow';
 import { StopSummary } from './StopSummary';
 import { TimelineRow } from './TimelineRow';
+import { usePushPlaceDetail } from './usePushPlaceDetail';
 
 /** A read-only day: stops with times and notes, and the legs between them. A listed stop opens its place. */
 export function PlanTimeline({ plan }: { plan: PlanContent }): ReactElement {
@@ -38,11 +38,11 @@ export function PlanTimeline({ plan }: { plan: PlanContent }): ReactElement {
 
 function StopCard({ stop }: { stop: PlanStop }): ReactElement {
   const { t, formatDuration } = useLocalization();
-  const navigation = useRootNavigation();
+  const pushPlaceDetail = usePushPlaceDetail();
   const place = useGuideIndex().placesById.get(stop.placeId);
   const duration = formatDuration(stop.visitMinutes);
   return (
-    <ContentCard onPress={place && (() => navigation.push('PlaceDetail', { placeId: place.id }))} style={styles.card}>
+    <ContentCard onPress={place && (() => pushPlaceDetail(place.id))} style={styles.card}>
       <StopSummary stop={stop}>
         <AppText variant="caption" color="textSecondary">
           {place ? `${t(`category.${place.category}`)} · ${duration}` : duration}

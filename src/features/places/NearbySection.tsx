@@ -5,11 +5,11 @@ import { useGuideIndex } from '../../hooks/useGuideIndex';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import type { Place } from '../../lib/guide/schema';
 import { findNearbyPlaces } from '../../lib/places/findNearbyPlaces';
-import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { spacing } from '../../theme/tokens';
 import { IconLabel } from '../../ui/IconLabel';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { PlaceRow } from '../common/PlaceRow';
+import { usePushPlaceDetail } from '../common/usePushPlaceDetail';
 import { FavouriteButton } from './FavouriteButton';
 
 /** A shorter distance is within the error of the positions, and places on one site share theirs. */
@@ -18,14 +18,9 @@ const MIN_SHOWN_METERS = 20;
 export function NearbySection({ origin }: { origin: Place }): ReactElement | null {
   const { t, formatDistance } = useLocalization();
   const { guide } = useGuideIndex();
-  const navigation = useRootNavigation();
+  const pushPlaceDetail = usePushPlaceDetail();
   const nearbyPlaces = useMemo(() => findNearbyPlaces(origin, guide.places), [origin, guide]);
   if (nearbyPlaces.length === 0) return null;
-
-  function openPlace(placeId: string): void {
-    // The screen loses focus on the first tap of a double tap.
-    if (navigation.isFocused()) navigation.push('PlaceDetail', { placeId });
-  }
 
   return (
     <>
@@ -37,7 +32,7 @@ export function NearbySection({ origin }: { origin: Place }): ReactElement | nul
             place={place}
             detail={t(`category.${place.category}`)}
             trailing={<FavouriteButton place={place} />}
-            onPress={() => openPlace(place.id)}
+            onPress={() => pushPlaceDetail(place.id)}
           >
             <IconLabel
               icon={place.isBoatOnly ? 'directions-boat' : 'near-me'}

@@ -7,7 +7,6 @@ import type { PlanCheck } from '../../lib/checks/planChecks';
 import { computeTimeline } from '../../lib/plan/timeline';
 import { formatTimelineMinutes, toClockTime } from '../../lib/time/clockTime';
 import { getStopStatus, type PlanDay } from '../../lib/today/planDay';
-import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { useTheme } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
@@ -16,6 +15,7 @@ import { IconLabel } from '../../ui/IconLabel';
 import { NoticeBanner } from '../../ui/NoticeBanner';
 import { describeCheck } from '../common/describeCheck';
 import { StopSummary } from '../common/StopSummary';
+import { usePushPlaceDetail } from '../common/usePushPlaceDetail';
 
 const STATUS_LABELS = {
   done: { icon: 'check-circle', color: 'verified', messageKey: 'today.stopDone' },
@@ -29,7 +29,7 @@ type Props = { day: PlanDay; stopIndex: number; checks: readonly PlanCheck[] };
 export function DayStopCard({ day, stopIndex, checks }: Props): ReactElement {
   const { colors } = useTheme();
   const localization = useLocalization();
-  const navigation = useRootNavigation();
+  const pushPlaceDetail = usePushPlaceDetail();
   const { t } = localization;
   const stop = day.savedPlan.stops[stopIndex]!;
   const place = useGuideIndex().placesById.get(stop.placeId);
@@ -41,7 +41,7 @@ export function DayStopCard({ day, stopIndex, checks }: Props): ReactElement {
 
   return (
     <ContentCard
-      onPress={place && (() => navigation.push('PlaceDetail', { placeId: place.id }))}
+      onPress={place && (() => pushPlaceDetail(place.id))}
       style={[
         styles.card,
         status === 'done' && { backgroundColor: colors.background },
